@@ -1,0 +1,9 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  // htmlparser2 uses `export * as`, which the preset does not transform.
+  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  env: {
+    // Metro implements import(); Jest needs it transformed to require().
+    test: {plugins: ['@babel/plugin-transform-dynamic-import']},
+  },
+};

@@ -1,0 +1,31 @@
+const baseConfig = require('./jest.base.config');
+
+/** Test directories whose subject differs between iOS and Android. */
+const PLATFORM_DIRECTORIES = 'acceptance|components|native|screens';
+
+function createPlatformProject(platform) {
+  return {
+    ...baseConfig,
+    displayName: platform,
+    haste: {defaultPlatform: platform, platforms: [platform, 'native']},
+    testRegex: `__tests__/(${PLATFORM_DIRECTORIES})/.*\\.test\\.js$`,
+    setupFiles: [
+      ...baseConfig.setupFiles,
+      'react-native-gesture-handler/jestSetup.js',
+      '@shopify/flash-list/jestSetup.js',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      ...baseConfig,
+      displayName: 'logic',
+      testRegex: `__tests__/(?!${PLATFORM_DIRECTORIES}|interop).*\\.test\\.js$`,
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
