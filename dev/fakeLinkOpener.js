@@ -1,0 +1,11 @@
+export function createFakeLinkOpener() {
+  const openedUrls = [];
+
+  return {
+    openedUrls,
+
+    async openUrl(url) {
+      openedUrls.push(url);
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import {describeFile} from './describeFile';
+
+export function createFakeShareSheet({fileSystem}) {
+  const sharedFiles = [];
+  let isDismissed = false;
+
+  return {
+    /** {path, fileName, mime, bytes} of each completed shareFile call. */
+    sharedFiles,
+
+    setDismissed(value) {
+      isDismissed = value;
+    },
+
+    async shareFile({path, mime}) {
+      // Android's FileProvider covers only the cache directory.
+      if (!path.startsWith(`${fileSystem.temporaryDirectory}/`)) {
+        throw new Error(`${path} is outside temporaryDirectory`);
+      }
+      const file = describeFile(fileSystem, {path, mime});
+      if (!isDismissed) {
+        sharedFiles.push(file);
+      }
+      return !isDismissed;
+    },
+  };
+}
