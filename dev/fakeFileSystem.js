@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 import {decodeBase64, encodeBase64} from '../src/utils/bytes';
 import {MEGABYTE} from '../src/utils/limits';
 
-const DOCUMENTS_DIRECTORY = '/documents';
+export const DOCUMENTS_DIRECTORY = '/documents';
 const TEMPORARY_DIRECTORY = '/temporary';
 const ROOT_DIRECTORIES = ['', DOCUMENTS_DIRECTORY, TEMPORARY_DIRECTORY];
 const FREE_BYTES = 64 * 1024 * MEGABYTE;

@@ -1,7 +1,12 @@
+import isEqual from 'lodash/isEqual';
 import {encodeBase64, encodeUtf8} from '../src/utils/bytes';
 import {createId} from '../src/utils/create_id';
 
-const EMPTY_PDF_BASE64 = encodeBase64(encodeUtf8('%PDF-1.4\n%%EOF\n'));
+const FAKE_PDF_BYTES = encodeUtf8('%PDF-1.4\n%%EOF\n');
+
+export function isFakePdf(bytes) {
+  return isEqual(bytes, FAKE_PDF_BYTES);
+}
 
 export function createFakePdfRenderer({fileSystem}) {
   const renderedDocuments = [];
@@ -12,7 +17,7 @@ export function createFakePdfRenderer({fileSystem}) {
 
     async renderPdf(options) {
       const path = `${fileSystem.temporaryDirectory}/${createId()}.pdf`;
-      await fileSystem.writeBase64(path, EMPTY_PDF_BASE64);
+      await fileSystem.writeBase64(path, encodeBase64(FAKE_PDF_BYTES));
       renderedDocuments.push({...options, path});
       return path;
     },
