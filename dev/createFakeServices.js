@@ -5,6 +5,7 @@ import {createFakeDialog} from './fakeDialog';
 import {createFakeDocumentPicker} from './fakeDocumentPicker';
 import {createFakeFileSystem} from './fakeFileSystem';
 import {createFakeFileViewer} from './fakeFileViewer';
+import {createFakeFontCatalog} from './fakeFontCatalog';
 import {createFakeImagePicker} from './fakeImagePicker';
 import {createFakeKeyValueStore} from './fakeKeyValueStore';
 import {createFakeLinkOpener} from './fakeLinkOpener';
@@ -35,6 +36,7 @@ export function createFakeServices({
     documentPicker: createFakeDocumentPicker({fileSystem, writeFaults}),
     fileSystem,
     fileViewer: createFakeFileViewer({fileSystem}),
+    fontCatalog: createFakeFontCatalog(),
     imagePicker: createFakeImagePicker({fileSystem, permissions}),
     keyValueStore: createFakeKeyValueStore({table: keyValueTable, writeFaults}),
     linkOpener: createFakeLinkOpener(),

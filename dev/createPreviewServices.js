@@ -1,12 +1,14 @@
 import {Appearance} from 'react-native';
 import {createFakeServices} from './createFakeServices';
 import {DOCUMENTS_DIRECTORY} from './fakeFileSystem';
+import {createFakeFontCatalog} from './fakeFontCatalog';
 import {FakeMenuView} from './fakeMenuView';
 import {openIndexedDbTable} from './indexedDbTable';
 import {createPreviewFileServices} from './previewFileServices';
 import {PreviewRichEditor} from './previewRichEditor';
 import {previewToast} from './previewToast';
 import {PreviewWebView} from './previewWebView';
+import {readFontFileInBrowser} from './readFontFileInBrowser';
 
 /** Returns the fakes, persisted and connected to the browser's own features. */
 export async function createPreviewServices() {
@@ -28,6 +30,7 @@ export async function createPreviewServices() {
     ...fakes,
     ...createPreviewFileServices(fakes),
     clipboard: {copyText: text => navigator.clipboard.writeText(text)},
+    fontCatalog: createFakeFontCatalog({readFontFile: readFontFileInBrowser}),
     linkOpener: {openUrl: async url => window.open(url, '_blank', 'noopener')},
     toast: previewToast,
     views: {
