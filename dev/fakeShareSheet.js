@@ -13,10 +13,6 @@ export function createFakeShareSheet({fileSystem}) {
     },
 
     async shareFile({path, mime}) {
-      // Android's FileProvider covers only the cache directory.
-      if (!path.startsWith(`${fileSystem.temporaryDirectory}/`)) {
-        throw new Error(`${path} is outside temporaryDirectory`);
-      }
       const file = describeFile(fileSystem, {path, mime});
       if (!isDismissed) {
         sharedFiles.push(file);

@@ -7,7 +7,7 @@ const REMOTE_URL = /^https?:\/\/(?!(localhost|127\.0\.0\.1|\[::1\])(:\d+)?\/)/;
  * uncaught exception, or a request to another host. Such a request is aborted.
  */
 export const test = baseTest.extend({
-  async context({context}, use) {
+  async context({context}, runTest) {
     const problems = [];
     context.on('console', message => {
       if (['error', 'warning'].includes(message.type())) {
@@ -22,7 +22,7 @@ export const test = baseTest.extend({
       return route.abort();
     });
 
-    await use(context);
+    await runTest(context);
 
     expect(problems).toEqual([]);
   },
