@@ -1,0 +1,44 @@
+import {summarizeBody} from '../formats/html/summarize_body';
+import {getUtf8ByteLength} from '../utils/bytes';
+import {createId} from '../utils/create_id';
+import {BodyTooLargeError} from '../utils/errors';
+import {MAX_BODY_BYTES} from '../utils/limits';
+import {writeBodies} from './bodies';
+import {createMediaPath, resolvePath} from './media_files';
+
+function assertBodySize(html) {
+  const byteLength = getUtf8ByteLength(html);
+  if (byteLength > MAX_BODY_BYTES) {
+    throw new BodyTooLargeError(
+      `byteLength ${byteLength} exceeds ${MAX_BODY_BYTES}`,
+    );
+  }
+}
+
+/**
+ * Writes resources under fresh ids, ahead of the commit that references them.
+ * onStage receives each resource before it is written.
+ */
+export function createStaging({keyValueStore, fileSystem}, onStage) {
+  return {
+    /** Returns, for each canonical HTML string, the fields of its record. */
+    async writeBodies(htmlList) {
+      htmlList.forEach(assertBodySize);
+      const bodies = htmlList.map(html => ({
+        bodyId: html ? createId() : null,
+        html,
+      }));
+      const storedBodies = bodies.filter(({bodyId}) => bodyId);
+      storedBodies.forEach(({bodyId}) => onStage({bodyId}));
+      await writeBodies(keyValueStore, storedBodies);
+      return bodies.map(({bodyId, html}) => ({bodyId, ...summarizeBody(html)}));
+    },
+
+    /** Returns the localPath for a media record and the path to write its file to. */
+    async reserveMediaFile() {
+      const localPath = await createMediaPath(fileSystem);
+      onStage({localPath});
+      return {localPath, path: resolvePath(fileSystem, localPath)};
+    },
+  };
+}
