@@ -9,6 +9,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     haste: {defaultPlatform: platform, platforms: [platform, 'native']},
     testRegex: `__tests__/(${PLATFORM_DIRECTORIES})/.*\\.test\\.js$`,
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup_rendering.js'],
     setupFiles: [
       ...baseConfig.setupFiles,
       'react-native-gesture-handler/jestSetup.js',

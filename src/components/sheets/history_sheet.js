@@ -1,0 +1,3 @@
+export function HistorySheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LinkActionsSheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LinkSheet() {
+  return null;
+}

@@ -1,0 +1,109 @@
+import XIcon from 'lucide-react-native/icons/x';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import ActionSheet, {useSheetRef} from 'react-native-actions-sheet';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStyles, useTheme} from '../../theme/theme_context';
+import {SCREEN_PADDING, SCRIM_OPACITY} from '../../theme/tokens';
+import {AppText} from '../controls/app_text';
+import {IconButton} from '../controls/icon_button';
+
+const MAX_SHEET_WIDTH = 560;
+
+/**
+ * Returns closeSheet(result) for the enclosing sheet. SheetManager.show resolves
+ * to result if that is truthy, and to undefined otherwise.
+ */
+export function useCloseSheet() {
+  const sheetRef = useSheetRef();
+  return result => sheetRef.current.hide(result);
+}
+
+/**
+ * The frame of every registered sheet. children scroll unless isScrollable is
+ * false, as for a sheet that contains its own list.
+ */
+export function Sheet({
+  title,
+  children,
+  isClosable = true,
+  isScrollable = true,
+  ...sheetProps
+}) {
+  const {t} = useTranslation();
+  const {colors, direction, isMotionReduced} = useTheme();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const width = Math.min(useWindowDimensions().width, MAX_SHEET_WIDTH);
+  const closeSheet = useCloseSheet();
+
+  return (
+    <ActionSheet
+      animated={!isMotionReduced}
+      closeOnPressBack={isClosable}
+      closeOnTouchBackdrop={isClosable}
+      backdropProps={{accessible: false, focusable: false}}
+      containerStyle={{...styles.container, width}}
+      defaultOverlayOpacity={SCRIM_OPACITY}
+      drawUnderStatusBar={false}
+      elevation={0}
+      overlayColor={colors.scrim}
+      safeAreaInsets={insets}
+      testIDs={{backdrop: 'sheet-backdrop'}}
+      {...sheetProps}>
+      <View testID="sheet" style={[styles.frame, {direction}]}>
+        <View style={styles.header}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            style={styles.title}>
+            {title}
+          </AppText>
+          {isClosable && (
+            <IconButton
+              icon={XIcon}
+              label={t('common.close')}
+              color="secondaryText"
+              onPress={() => closeSheet()}
+            />
+          )}
+        </View>
+        {isScrollable ? (
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
+    </ActionSheet>
+  );
+}
+
+const createStyles = colors =>
+  StyleSheet.create({
+    container: {
+      backgroundColor: colors.background,
+      borderTopLeftRadius: 20,
+      borderTopRightRadius: 20,
+    },
+    frame: {flexShrink: 1},
+    header: {
+      alignItems: 'center',
+      flexDirection: 'row',
+      minHeight: 64,
+      paddingEnd: 4,
+      paddingStart: SCREEN_PADDING,
+      paddingVertical: 8,
+    },
+    title: {flex: 1},
+    content: {
+      gap: 16,
+      paddingBottom: SCREEN_PADDING,
+      paddingHorizontal: SCREEN_PADDING,
+    },
+  });
