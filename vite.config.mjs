@@ -29,6 +29,8 @@ export default defineConfig({
     mainFields: ['browser', 'module', 'main'],
   },
   optimizeDeps: {
+    // The dependency scan runs before jsxInJavaScriptPlugin adds this import.
+    include: ['react/jsx-runtime'],
     rolldownOptions: {
       moduleTypes: MODULE_TYPES,
       resolve: {extensions: EXTENSIONS},
