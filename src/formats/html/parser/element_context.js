@@ -30,13 +30,16 @@ export function createRootContext() {
   };
 }
 
-function getAlignment({name, attributes, style}, parentAlignment) {
+function getAlignment({name, attributes, style}, parent) {
   // A table's alignment positions the table and not the text of its cells.
   if (name === 'table') {
     return null;
   }
+  // A nested item is aligned independently of its parent item.
+  const inheritedAlignment =
+    name === 'li' && parent.item ? null : parent.alignment;
   const value = style['text-align'] ?? attributes.align?.toLowerCase() ?? name;
-  const alignment = value.match(ALIGNMENT)?.[1] ?? parentAlignment;
+  const alignment = value.match(ALIGNMENT)?.[1] ?? inheritedAlignment;
   return alignment === 'left' || alignment === 'start' ? null : alignment;
 }
 
@@ -96,7 +99,7 @@ export function createElementContext(element, parent) {
   if (layout === 'block') {
     context.block = {keepsBlankText: ['p', 'li'].includes(element.name)};
     context.isWordMarker = false;
-    context.alignment = getAlignment(element, parent.alignment);
+    context.alignment = getAlignment(element, parent);
     context.headingLevel = getHeadingLevel(element) ?? parent.headingLevel;
     enterContainer(context, element, parent);
     enterTablePart(context, element);

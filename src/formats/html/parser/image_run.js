@@ -2,40 +2,45 @@ import {parseUrlAttribute} from './element_marks';
 import {removeInvalidCharacters} from './source_text';
 
 const MEDIA_SOURCE = /^media:[^\t\n\r]+$/;
-const PIXEL_LENGTH = /^\d{1,5}(\.\d+)?(px)?$/;
+const PIXEL_LENGTH = /^\d{1,9}(\.\d+)?(px)?$/;
 
-/** Chat apps draw an emoji as an image whose alt is the emoji or its :name:. */
-const EMOJI_ALT = /^(:[\w+-]+:|[^\p{L}\s]{1,16})$/u;
+const EMOJI_NAME = /^:[\w+-]+:$/;
+const EMOJI_SEQUENCE =
+  /^(\p{Extended_Pictographic}|\p{Regional_Indicator}|.\ufe0f?\u20e3)[^\p{L}\s]*$/u;
 
-function getDimension({attributes}, name) {
-  const length = attributes[name] ?? '';
+function parseDimension(length = '') {
   return (PIXEL_LENGTH.test(length) && Math.round(parseFloat(length))) || null;
 }
 
+/** The default image resolver: it accepts only stored media. */
+export function resolveMediaImage(image) {
+  return MEDIA_SOURCE.test(image.src) ? image : null;
+}
+
 /**
- * Returns the run for an img. Only stored
- * media stays an image. A remote image becomes a link, and any other its alt
- * text; isSeparate tells the caller to put spaces around that text.
+ * Returns the run for an img. A remote image becomes a link. Any other is
+ * passed to resolveImage, and becomes its alt text if that returns null.
+ * isSeparate tells the caller to put spaces around the text.
  */
-export function createImageRun(element, marks) {
-  const src = removeInvalidCharacters(element.attributes.src ?? '').trim();
-  const alt = removeInvalidCharacters(element.attributes.alt ?? '')
+export function createImageRun({attributes}, marks, resolveImage) {
+  const src = removeInvalidCharacters(attributes.src ?? '').trim();
+  const alt = removeInvalidCharacters(attributes.alt ?? '')
     .replace(/\s+/g, ' ')
     .trim();
-  const width = getDimension(element, 'width');
-  const height = getDimension(element, 'height');
+  const width = parseDimension(attributes.width);
+  const height = parseDimension(attributes.height);
 
-  if (MEDIA_SOURCE.test(src)) {
-    return {marks, image: {src, width, height, alt: alt || null}};
-  }
-  if (EMOJI_ALT.test(alt)) {
+  // Chat apps draw each emoji as an image.
+  const isEmoji = EMOJI_NAME.test(alt) || EMOJI_SEQUENCE.test(alt);
+  if (isEmoji && !MEDIA_SOURCE.test(src)) {
     return {marks, text: alt};
   }
-  const isTrackingPixel = width === 1 && height === 1;
-  const url = isTrackingPixel ? null : parseUrlAttribute(src);
-  return {
-    marks: {...marks, a: marks.a ?? url},
-    text: alt || (url ?? ''),
-    isSeparate: true,
-  };
+  const url = parseUrlAttribute(src);
+  if (url) {
+    const isTrackingPixel = width === 1 && height === 1;
+    const text = isTrackingPixel ? '' : alt || url;
+    return {marks: {...marks, a: marks.a ?? url}, text, isSeparate: true};
+  }
+  const image = resolveImage({src, width, height, alt: alt || null});
+  return image ? {marks, image} : {marks, text: alt, isSeparate: true};
 }

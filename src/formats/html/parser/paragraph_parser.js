@@ -1,6 +1,7 @@
 import {Parser} from 'htmlparser2';
+import {NO_MARKS} from '../paragraph';
 import {createElementContext, createRootContext} from './element_context';
-import {createImageRun} from './image_run';
+import {createImageRun, resolveMediaImage} from './image_run';
 import {createListItem, getWordMarkerKind, parseCheckbox} from './list_items';
 import {ParagraphBuilder} from './paragraph_builder';
 import {splitSourceText} from './source_text';
@@ -8,7 +9,7 @@ import {StyleSheet} from './style_sheet';
 import {joinTableRows} from './table_rows';
 
 /** XHTML files and Evernote close elements such as `<title/>` in the start tag. */
-export const HTML_PARSER_OPTIONS = {recognizeSelfClosing: true};
+const HTML_PARSER_OPTIONS = {recognizeSelfClosing: true};
 
 /**
  * Reads any HTML into a flat array of paragraphs (see paragraph.js). It builds
@@ -26,6 +27,11 @@ export class ParagraphParser {
   ignoredPrefix = null;
 
   htmlParser = new Parser(this, HTML_PARSER_OPTIONS);
+
+  /** resolveImage returns a local image with a `media:` src, or null to omit it. */
+  constructor(resolveImage = resolveMediaImage) {
+    this.resolveImage = resolveImage;
+  }
 
   write(htmlChunk) {
     this.htmlParser.write(htmlChunk);
@@ -79,7 +85,7 @@ export class ParagraphParser {
     } else if (context.layout === 'box') {
       this.builder.addCollapsibleSpace(parent.marks);
     }
-    this.ignoredPrefix = context.isTaskCheckbox ? /^ +/ : null;
+    this.ignoredPrefix = context.isTaskCheckbox ? /^[ \t]/ : null;
     this.context = parent;
   }
 
@@ -107,10 +113,11 @@ export class ParagraphParser {
     if (isChecked !== null) {
       this.addCheckbox(isChecked);
     } else if (element.name === 'img') {
-      this.addImage(createImageRun(element, this.context.marks));
+      this.addImage(element);
     } else if (element.classNames.includes('apple-interchange-newline')) {
       this.builder.endParagraph();
-    } else if (element.name === 'br') {
+    } else if (element.name === 'br' || element.name === 'hr') {
+      // An hr is a block, so a scene break survives as a blank paragraph.
       this.builder.addLineBreak(this.context);
     }
   }
@@ -129,11 +136,12 @@ export class ParagraphParser {
     context.isTaskCheckbox = true;
   }
 
-  addImage(run) {
+  addImage(element) {
     const {builder, context} = this;
+    const run = createImageRun(element, context.marks, this.resolveImage);
     if (run.image && context.codeBlock) {
       builder.endParagraph();
-      builder.addRun(run, {...context, codeBlock: null});
+      builder.addRun({...run, marks: NO_MARKS}, {...context, codeBlock: null});
       builder.endParagraph();
     } else if (run.isSeparate) {
       builder.addCollapsibleSpace(context.marks);
@@ -183,8 +191,8 @@ export class ParagraphParser {
   }
 }
 
-export function parseParagraphs(html) {
-  const parser = new ParagraphParser();
+export function parseParagraphs(html, resolveImage) {
+  const parser = new ParagraphParser(resolveImage);
   parser.write(html);
   return parser.end();
 }

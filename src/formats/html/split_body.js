@@ -1,0 +1,87 @@
+import sumBy from 'lodash/sumBy';
+import {getUtf8ByteLength} from '../../utils/bytes';
+import {BodyTooLargeError} from '../../utils/errors';
+import {MAX_BODY_BYTES} from '../../utils/limits';
+import {parseParagraphs} from './parser/paragraph_parser';
+import {serializeParagraphs} from './serialize_paragraphs';
+
+const IMAGE_PLACEHOLDER = '\ufffc';
+const LOW_SURROGATE = /[\udc00-\udfff]/;
+
+const getRunText = run => run.text ?? IMAGE_PLACEHOLDER;
+
+function halveParagraphs(paragraphs) {
+  const getLength = ({runs}) => 1 + sumBy(runs, run => getRunText(run).length);
+  let remainingLength = sumBy(paragraphs, getLength) / 2;
+  let cutIndex = 0;
+  while (remainingLength > 0 && cutIndex < paragraphs.length - 1) {
+    remainingLength -= getLength(paragraphs[cutIndex]);
+    cutIndex += 1;
+  }
+  return [paragraphs.slice(0, cutIndex), paragraphs.slice(cutIndex)];
+}
+
+/** Returns where the first half of text ends and where the second starts. */
+function findCut(text) {
+  const middleIndex = Math.floor(text.length / 2);
+  const lineBreakIndex = text.lastIndexOf('\n', middleIndex);
+  if (lineBreakIndex > middleIndex / 2) {
+    return {endIndex: lineBreakIndex, startIndex: lineBreakIndex + 1};
+  }
+  const wordIndex = text.lastIndexOf(' ', middleIndex) + 1;
+  const characterIndex =
+    middleIndex + (LOW_SURROGATE.test(text[middleIndex]) ? 1 : 0);
+  const index = wordIndex > middleIndex / 2 ? wordIndex : characterIndex;
+  return {endIndex: index, startIndex: index};
+}
+
+function sliceRuns(runs, startIndex, endIndex) {
+  let runEndIndex = 0;
+  return runs.flatMap(run => {
+    const runStartIndex = runEndIndex;
+    runEndIndex += getRunText(run).length;
+    if (runEndIndex <= startIndex || runStartIndex >= endIndex) {
+      return [];
+    }
+    const text = run.text?.slice(
+      Math.max(startIndex - runStartIndex, 0),
+      endIndex - runStartIndex,
+    );
+    return [{...run, text}];
+  });
+}
+
+function halveParagraph(paragraph) {
+  const text = paragraph.runs.map(getRunText).join('');
+  const {endIndex, startIndex} = findCut(text);
+  if (endIndex === 0 || endIndex === text.length) {
+    throw new BodyTooLargeError('one href or alt attribute exceeds maxBytes');
+  }
+  return [
+    [{...paragraph, runs: sliceRuns(paragraph.runs, 0, endIndex)}],
+    [{...paragraph, runs: sliceRuns(paragraph.runs, startIndex, text.length)}],
+  ];
+}
+
+function splitOversizedParagraphs(paragraphs, maxBytes) {
+  const halves =
+    paragraphs.length > 1
+      ? halveParagraphs(paragraphs)
+      : halveParagraph(paragraphs[0]);
+  return halves.flatMap(half => {
+    const html = serializeParagraphs(half);
+    return getUtf8ByteLength(html) <= maxBytes
+      ? [html]
+      : splitOversizedParagraphs(half, maxBytes);
+  });
+}
+
+/**
+ * Returns canonical parts of at most maxBytes each, cut between paragraphs or
+ * list items. One oversized paragraph is cut at a line break or a space.
+ */
+export function splitBody(canonicalHtml, maxBytes = MAX_BODY_BYTES) {
+  return getUtf8ByteLength(canonicalHtml) <= maxBytes
+    ? [canonicalHtml]
+    : splitOversizedParagraphs(parseParagraphs(canonicalHtml), maxBytes);
+}
