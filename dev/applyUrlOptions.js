@@ -1,5 +1,11 @@
+import {addSampleLibrary} from './sample/addSampleLibrary';
+
 /** Applies the preview's URL options, which docs/development.md lists. */
 export async function applyUrlOptions(services, searchParams) {
+  if (searchParams.has('sample')) {
+    const extraNoteCount = Number(searchParams.get('sample'));
+    await addSampleLibrary(services, {extraNoteCount});
+  }
   if (searchParams.has('fonts')) {
     services.fontCatalog.setMode(searchParams.get('fonts'));
   }

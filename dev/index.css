@@ -57,6 +57,19 @@ textarea,
   padding: var(--safe-area) !important;
 }
 
+/*
+ * React Native mirrors textAlign: 'left' in a right-to-left layout.
+ * This is the class that react-native-web derives from that style.
+ */
+html[dir='rtl'] .r-textAlign-fdjqy7 {
+  text-align: right;
+}
+
+/* A phone's scroll indicators take no space. */
+* {
+  scrollbar-width: none;
+}
+
 .toast {
   position: fixed;
   inset: auto 24px 104px;

@@ -1,13 +1,15 @@
 import '../src/utils/polyfills';
-import {AppRegistry} from 'react-native';
-import {name as appName} from '../app.json';
-import {App} from '../src/screens/App';
+import {createRoot} from 'react-dom/client';
+import iconUrl from '../assets/icon.svg';
 import {createRootStore} from '../src/stores/Root';
+import {adaptReactNativeWeb} from './adaptReactNativeWeb';
 import {applyUrlOptions} from './applyUrlOptions';
 import {createPreviewServices} from './createPreviewServices';
 import {PreviewRoot} from './previewRoot';
 
 async function startPreview() {
+  document.querySelector('link[rel=icon]').href = iconUrl;
+  adaptReactNativeWeb();
   const services = await createPreviewServices();
   await applyUrlOptions(services, new URLSearchParams(location.search));
   const rootStore = createRootStore(services);
@@ -15,14 +17,9 @@ async function startPreview() {
   // Browser tests and the console control the fakes through this object.
   window.preview = {rootStore, services};
 
-  AppRegistry.registerComponent(appName, () => () => (
-    <PreviewRoot services={services}>
-      <App rootStore={rootStore} />
-    </PreviewRoot>
-  ));
-  AppRegistry.runApplication(appName, {
-    rootTag: document.getElementById('root'),
-  });
+  createRoot(document.getElementById('root')).render(
+    <PreviewRoot rootStore={rootStore} />,
+  );
 }
 
 startPreview();
