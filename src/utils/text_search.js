@@ -50,7 +50,7 @@ export function foldText(text) {
 }
 
 /** Returns a function that maps ascending indexes of foldText(text) to indexes of text. */
-function createIndexMapper(text) {
+export function createIndexMapper(text) {
   const ignoredMatches = [...text.matchAll(IGNORED_CHARACTER)];
   let ignoredCount = 0;
 
