@@ -23,32 +23,18 @@ function insertSibling(siblings, record, index) {
 export const BookStore = types
   .model('BookStore')
   .views(self => ({
-    /** Returns the live pages of a book in reading order. */
-    getBookPages(bookId) {
+    /** Returns {chapter, pages, wordCount} for each live chapter, in order. */
+    getSections(bookId) {
       const {libraryStore} = getRoot(self);
-      return libraryStore
-        .getChapters(bookId)
-        .flatMap(chapter => libraryStore.getPages(chapter.id));
-    },
-
-    /**
-     * Returns {book, sections, wordCount}, with one {chapter, pages, wordCount}
-     * section for each chapter, or null if the book is not live.
-     */
-    getOutline(bookId) {
-      const {libraryStore} = getRoot(self);
-      if (!libraryStore.isLive('items', bookId)) {
-        return null;
-      }
-      const sections = libraryStore.getChapters(bookId).map(chapter => {
+      return libraryStore.getChapters(bookId).map(chapter => {
         const pages = libraryStore.getPages(chapter.id);
         return {chapter, pages, wordCount: sumBy(pages, 'wordCount')};
       });
-      return {
-        book: libraryStore.getRecord('items', bookId),
-        sections,
-        wordCount: sumBy(sections, 'wordCount'),
-      };
+    },
+
+    /** Returns the live pages of a book in reading order. */
+    getBookPages(bookId) {
+      return self.getSections(bookId).flatMap(section => section.pages);
     },
   }))
   .actions(self => {

@@ -1,0 +1,36 @@
+import PlusIcon from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../controls/button';
+import {EmptyState} from '../controls/empty_state';
+import {ICONS_BY_KIND} from '../record_display';
+import {useColumnStyle} from '../use_column_style';
+import {useOutline} from './outline_context';
+import {useAddChapter} from './use_add_chapter';
+
+export function OutlineFooter() {
+  const {t} = useTranslation();
+  const {sections} = useOutline();
+  const columnStyle = useColumnStyle();
+  const addChapter = useAddChapter();
+  const addButton = (
+    <Button
+      icon={PlusIcon}
+      label={t('outline.addChapter')}
+      onPress={() => addChapter()}
+    />
+  );
+
+  return sections.length === 0 ? (
+    <EmptyState
+      icon={ICONS_BY_KIND.chapter}
+      title={t('outline.emptyTitle')}
+      message={t('outline.emptyMessage')}>
+      {addButton}
+    </EmptyState>
+  ) : (
+    <View style={[columnStyle, styles.footer]}>{addButton}</View>
+  );
+}
+
+const styles = StyleSheet.create({footer: {paddingBottom: 36, paddingTop: 12}});

@@ -1,0 +1,56 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../controls/app_text';
+import {Icon} from '../controls/icon';
+import {MenuTouchable} from '../controls/menu_touchable';
+import {getDisplayTitle, ICONS_BY_KIND} from '../record_display';
+import {DragHandle} from './drag_handle';
+import {usePageActions} from './use_page_actions';
+
+export const PageCell = memo(function PageCell({row}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {actions, stepActions} = usePageActions(row);
+
+  const page = row.record;
+  const title = getDisplayTitle(t, page);
+  const details = [
+    t('common.counts.word', {count: page.wordCount}),
+    page.previewText,
+  ].filter(Boolean);
+  const spokenParts = [title, t('common.kinds.page'), ...details];
+
+  return (
+    <>
+      <MenuTouchable
+        testID="page-cell"
+        aria-label={spokenParts.join(t('common.listSeparator'))}
+        actions={actions}
+        containerStyle={styles.fill}
+        style={styles.content}
+        onPress={() => navigation.navigate('Editor', {documentId: page.id})}>
+        <Icon icon={ICONS_BY_KIND.page} color="secondaryText" size={16} />
+        <View style={styles.fill}>
+          <AppText numberOfLines={2}>{title}</AppText>
+          <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+            {details.join(' · ')}
+          </AppText>
+        </View>
+      </MenuTouchable>
+      <DragHandle title={title} stepActions={stepActions} />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  content: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 16,
+    paddingStart: 16,
+    paddingVertical: 8,
+  },
+});
