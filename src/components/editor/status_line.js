@@ -1,0 +1,32 @@
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../controls/app_text';
+import {useStores} from '../store_context';
+import {useEditor} from './editor_context';
+import {TEXT_COLUMN_STYLE} from './text_column_style';
+
+/** The counts of the selection, or else of the document, with children at the end. */
+export const StatusLine = observer(function StatusLine({children}) {
+  const {t} = useTranslation();
+  const {selectionCounts} = useStores().editorStore;
+  const {document} = useEditor();
+  const {wordCount, characterCount} = selectionCounts ?? document.counts;
+
+  return (
+    <View style={[TEXT_COLUMN_STYLE, styles.line]}>
+      <AppText variant="caption" color="secondaryText" style={styles.text}>
+        {t(selectionCounts ? 'editor.selectionCounts' : 'editor.counts', {
+          words: t('common.counts.word', {count: wordCount}),
+          characters: t('common.counts.character', {count: characterCount}),
+        })}
+      </AppText>
+      {children}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: {alignItems: 'center', flexDirection: 'row', gap: 8},
+  text: {flex: 1, fontVariant: ['tabular-nums'], paddingVertical: 4},
+});

@@ -1,0 +1,58 @@
+import {useTranslation} from 'react-i18next';
+import {EditorCommand, EditorEvent} from '../../editor/protocol';
+import {useServices, useStores} from '../store_context';
+import {useAction} from '../use_action';
+import {useEditor} from './editor_context';
+import {sendImages} from './send_images';
+import {useLinkSheets} from './use_link_sheets';
+
+/** Returns handleEvent(event), which records each EditorEvent and answers it if due. */
+export function useEventHandler({onReady}) {
+  const {t} = useTranslation();
+  const {editorStore, mediaStore} = useStores();
+  const {toast} = useServices();
+  const {document, sendCommand} = useEditor();
+  const {editLink, showLinkActions} = useLinkSheets();
+  const runAction = useAction();
+
+  async function insertPastedContent(event) {
+    const {html, omittedImageCount} = await mediaStore.storePastedContent(
+      document,
+      event,
+    );
+    if (html !== '') {
+      sendCommand({
+        type: EditorCommand.INSERT_HTML,
+        documentId: document.id,
+        html,
+      });
+    }
+    if (omittedImageCount > 0) {
+      toast.showToast(t('editor.image.omitted', {count: omittedImageCount}));
+    }
+  }
+
+  async function sendRequestedImages({mediaIds}) {
+    const count = await sendImages(mediaStore, sendCommand, mediaIds);
+    if (count > 0) {
+      toast.showToast(t('editor.image.unreadable', {count}));
+    }
+  }
+
+  const answersByType = {
+    [EditorEvent.READY]: onReady,
+    [EditorEvent.BODY_LIMIT_REACHED]: () =>
+      toast.showToast(t('errors.bodyTooLarge')),
+    [EditorEvent.PASTED]: insertPastedContent,
+    [EditorEvent.LINK_READ]: editLink,
+    [EditorEvent.LINK_TAPPED]: showLinkActions,
+    [EditorEvent.IMAGES_REQUESTED]: sendRequestedImages,
+  };
+
+  return function handleEvent(event) {
+    editorStore.receiveEvent(event);
+    if (event.type in answersByType) {
+      runAction(() => answersByType[event.type](event));
+    }
+  };
+}

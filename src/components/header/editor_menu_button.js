@@ -1,0 +1,95 @@
+import {useNavigation} from '@react-navigation/native';
+import noop from 'lodash/noop';
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {SheetManager} from 'react-native-actions-sheet';
+import {useEditor} from '../editor/editor_context';
+import {useDismissKeyboard} from '../keyboard/use_dismiss_keyboard';
+import {useDeleteConfirmation} from '../use_delete_confirmation';
+import {MoreButton} from './more_button';
+
+export const EditorMenuButton = observer(function EditorMenuButton({
+  onFind,
+  onFocusMode,
+}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {document} = useEditor();
+  const dismissKeyboard = useDismissKeyboard();
+  const confirmDelete = useDeleteConfirmation();
+  const isUntouchedDraft = !document.isStored && !document.hasUnsavedEdits;
+  const isUnreadable = document.status === 'unreadable';
+
+  /** Sheets work on the stored record, so getPayload runs after a save. */
+  async function showSheet(sheetName, getPayload) {
+    dismissKeyboard();
+    await document.saveEdits();
+    if (document.isStored) {
+      SheetManager.show(sheetName, {payload: getPayload()});
+    }
+  }
+
+  function getExportPayload() {
+    const {chapter} = document;
+    return chapter
+      ? {itemId: chapter.bookId, chapterId: chapter.id}
+      : {itemId: document.id};
+  }
+
+  /** LeaveGuard closes the screen once the record is deleted. */
+  async function deleteDocument() {
+    dismissKeyboard();
+    // Deleting must stay possible when the disk is too full to save.
+    await document.saveEdits().catch(noop);
+    if (document.isStored) {
+      await confirmDelete(document.collectionName, document.id);
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  const actions = [
+    {
+      label: t('editor.find.title'),
+      symbolName: 'magnifyingglass',
+      isDisabled: isUnreadable,
+      onSelect: onFind,
+    },
+    {
+      label: t('editor.focusMode'),
+      symbolName: 'arrow.up.left.and.arrow.down.right',
+      isDisabled: isUnreadable,
+      onSelect: onFocusMode,
+    },
+    {
+      label: t('editor.versionHistory'),
+      symbolName: 'clock.arrow.circlepath',
+      isDisabled: isUntouchedDraft,
+      onSelect: () => showSheet('history', () => ({documentId: document.id})),
+    },
+    {
+      label: t('common.export'),
+      symbolName: 'square.and.arrow.up',
+      isDisabled: isUntouchedDraft,
+      onSelect: () => showSheet('export', getExportPayload),
+    },
+    !document.isPage && {
+      label: t('library.moveToFolder'),
+      symbolName: 'folder',
+      isDisabled: isUntouchedDraft,
+      onSelect: () =>
+        showSheet('move', () => ({
+          collectionName: 'items',
+          record: document.record,
+        })),
+    },
+    {
+      label: t('common.delete'),
+      symbolName: 'trash',
+      isDestructive: true,
+      onSelect: deleteDocument,
+    },
+  ];
+
+  return <MoreButton actions={actions.filter(Boolean)} />;
+});
