@@ -119,7 +119,7 @@ export const OpenDocument = DocumentRecord.named('OpenDocument')
 
       if (html !== savedHtml) {
         await libraryStore.withStaging(async staging => {
-          const bodyId = await staging.writeBody(html);
+          const [{bodyId}] = await staging.writeBodies([html]);
           const fields = {title, bodyId, ...summary};
           await commit(changes => putBody(changes, fields, html));
         });
