@@ -3,9 +3,16 @@ import escape from 'lodash/escape';
 /** The nesting order of marks, outermost first. */
 const MARK_TAGS = ['a', 'b', 'i', 'u', 's', 'sub', 'sup', 'code'];
 
+/** The editor posts this module's output, so it escapes exactly as sanitize-html does. */
+function escapeText(text) {
+  return text.replace(/[&<>]/g, escape);
+}
+
 /** Returns name="value" with a leading space, or '' if value is null. */
 export function serializeAttribute(name, value) {
-  return value === null ? '' : ` ${name}="${escape(String(value))}"`;
+  return value === null
+    ? ''
+    : ` ${name}="${String(value).replace(/[&<>"]/g, escape)}"`;
 }
 
 function serializeImage({src, width, height, alt}) {
@@ -17,7 +24,8 @@ function serializeImage({src, width, height, alt}) {
 
 function getMarkElements(marks) {
   return MARK_TAGS.filter(tag => marks[tag]).map(tag => ({
-    startTag: tag === 'a' ? `<a href="${escape(marks.a)}">` : `<${tag}>`,
+    startTag:
+      tag === 'a' ? `<a${serializeAttribute('href', marks.a)}>` : `<${tag}>`,
     endTag: `</${tag}>`,
   }));
 }
@@ -47,12 +55,13 @@ export function serializeRuns(runs) {
     html += serializeTransition(openElements, elements);
     html += image
       ? serializeImage(image)
-      : escape(text).replaceAll('\n', '<br />');
+      : escapeText(text).replaceAll('\n', '<br />');
     openElements = elements;
   }
   html += serializeTransition(openElements, []);
 
   // A browser gives an empty last line no height unless a br follows it.
-  const isLastLineEmpty = runs.length === 0 || runs.at(-1).text?.endsWith('\n');
+  const isLastLineEmpty =
+    runs.length === 0 || runs[runs.length - 1].text?.endsWith('\n');
   return isLastLineEmpty ? `${html}<br />` : html;
 }

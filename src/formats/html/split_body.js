@@ -10,12 +10,14 @@ const LOW_SURROGATE = /[\udc00-\udfff]/;
 
 const getRunText = run => run.text ?? IMAGE_PLACEHOLDER;
 
+const getParagraphLength = ({runs}) =>
+  1 + sumBy(runs, run => getRunText(run).length);
+
 function halveParagraphs(paragraphs) {
-  const getLength = ({runs}) => 1 + sumBy(runs, run => getRunText(run).length);
-  let remainingLength = sumBy(paragraphs, getLength) / 2;
+  let remainingLength = sumBy(paragraphs, getParagraphLength) / 2;
   let cutIndex = 0;
   while (remainingLength > 0 && cutIndex < paragraphs.length - 1) {
-    remainingLength -= getLength(paragraphs[cutIndex]);
+    remainingLength -= getParagraphLength(paragraphs[cutIndex]);
     cutIndex += 1;
   }
   return [paragraphs.slice(0, cutIndex), paragraphs.slice(cutIndex)];
@@ -63,25 +65,28 @@ function halveParagraph(paragraph) {
   ];
 }
 
-function splitOversizedParagraphs(paragraphs, maxBytes) {
+/**
+ * Serializes paragraphs as bodies of at most maxBytes each, cut between
+ * paragraphs or list items. One oversized paragraph is cut at a line break or
+ * a space.
+ */
+export function serializeBodies(paragraphs, maxBytes = MAX_BODY_BYTES) {
+  if (sumBy(paragraphs, getParagraphLength) <= maxBytes) {
+    const html = serializeParagraphs(paragraphs);
+    if (getUtf8ByteLength(html) <= maxBytes) {
+      return [html];
+    }
+  }
   const halves =
     paragraphs.length > 1
       ? halveParagraphs(paragraphs)
       : halveParagraph(paragraphs[0]);
-  return halves.flatMap(half => {
-    const html = serializeParagraphs(half);
-    return getUtf8ByteLength(html) <= maxBytes
-      ? [html]
-      : splitOversizedParagraphs(half, maxBytes);
-  });
+  return halves.flatMap(half => serializeBodies(half, maxBytes));
 }
 
-/**
- * Returns canonical parts of at most maxBytes each, cut between paragraphs or
- * list items. One oversized paragraph is cut at a line break or a space.
- */
+/** Returns canonicalHtml as parts of at most maxBytes each. */
 export function splitBody(canonicalHtml, maxBytes = MAX_BODY_BYTES) {
   return getUtf8ByteLength(canonicalHtml) <= maxBytes
     ? [canonicalHtml]
-    : splitOversizedParagraphs(parseParagraphs(canonicalHtml), maxBytes);
+    : serializeBodies(parseParagraphs(canonicalHtml), maxBytes);
 }

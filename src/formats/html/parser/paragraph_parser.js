@@ -33,6 +33,10 @@ export class ParagraphParser {
     this.resolveImage = resolveImage;
   }
 
+  get paragraphCount() {
+    return this.builder.paragraphs.length;
+  }
+
   write(htmlChunk) {
     this.htmlParser.write(htmlChunk);
   }

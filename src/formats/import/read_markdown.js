@@ -1,0 +1,76 @@
+import escape from 'lodash/escape';
+import MarkdownIt from 'markdown-it';
+import {decodeText} from './decode_text';
+import {NestingTooDeepError} from './errors';
+import {assertLineCount} from './limits';
+import {PAGE_SEPARATOR_HTML} from './page_separator';
+
+/** markdown-it silently skips the content of blocks nested this deep. */
+const MAX_NESTING = 100;
+
+const FRONT_MATTER = /^---\n([\w-]+:[^]*?)\n(?:---|\.\.\.)(?:\n|$)/;
+const TASK_MARKER = /^\[([ xX])\](?:[ \t]|$)/;
+const HIDING_START_TAG =
+  /<(iframe|noembed|noframes|noscript|script|style|template|title|xml)\b/gi;
+
+function convertTaskMarkers({tokens}) {
+  tokens.forEach((token, index) => {
+    if (
+      token.type === 'inline' &&
+      tokens[index - 2]?.type === 'list_item_open'
+    ) {
+      token.content = token.content.replace(TASK_MARKER, (marker, state) =>
+        state === ' '
+          ? '<input type="checkbox">'
+          : '<input type="checkbox" checked>',
+      );
+    }
+  });
+}
+
+function assertNestingDepth({tokens}) {
+  if (tokens.some(token => token.level >= MAX_NESTING - 1)) {
+    throw new NestingTooDeepError(`token level reaches ${MAX_NESTING}`);
+  }
+}
+
+/** An unclosed tag in prose, such as "the <title> element", would hide all later text. */
+function renderRawHtml(tokens, index) {
+  const html = tokens[index].content;
+  if (html.trim() === '<!-- page -->') {
+    return PAGE_SEPARATOR_HTML;
+  }
+  const endTags = new Set(html.toLowerCase().match(/<\/\w+/g));
+  return html.replace(HIDING_START_TAG, (startTag, name) =>
+    endTags.has(`</${name.toLowerCase()}`) ? startTag : escape(startTag),
+  );
+}
+
+function createMarkdownParser() {
+  const parser = new MarkdownIt({
+    html: true,
+    linkify: true,
+    maxNesting: MAX_NESTING,
+  });
+  // normalizeHtml decides which URLs are allowed.
+  parser.validateLink = () => true;
+  parser.normalizeLinkText = text => text;
+  parser.core.ruler.after('block', 'task_markers', convertTaskMarkers);
+  parser.core.ruler.after('block', 'nesting_depth', assertNestingDepth);
+  parser.renderer.rules.html_block = renderRawHtml;
+  parser.renderer.rules.html_inline = renderRawHtml;
+  return parser;
+}
+
+/** Reads GitHub Flavored Markdown. YAML front matter is kept as a code block. */
+export function readMarkdown(bytes) {
+  const text = decodeText(bytes);
+  assertLineCount(text);
+  const [frontMatter = '', yaml] = text.match(FRONT_MATTER) ?? [];
+  const frontMatterHtml = yaml ? `<pre>${escape(yaml)}</pre>` : '';
+  return {
+    html:
+      frontMatterHtml +
+      createMarkdownParser().render(text.slice(frontMatter.length)),
+  };
+}

@@ -1,0 +1,9 @@
+import {convertTextToHtml} from '../html/text_to_html';
+import {decodeText} from './decode_text';
+import {assertLineCount} from './limits';
+
+export function readText(bytes) {
+  const text = decodeText(bytes);
+  assertLineCount(text);
+  return {html: convertTextToHtml(text)};
+}

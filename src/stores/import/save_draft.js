@@ -1,0 +1,121 @@
+import {serializeBodies} from '../../formats/html/split_body';
+import {MAX_TITLE_LENGTH} from '../../utils/limits';
+import {indexById} from '../../utils/record_index';
+import {truncateText} from '../../utils/truncate_text';
+import {
+  createBookRecord,
+  createChapterRecord,
+  createNoteRecord,
+  createPageRecord,
+} from '../library/create_records';
+
+function getPartTitle(title, partIndex) {
+  const suffix = partIndex === 0 ? '' : ` (${partIndex + 1})`;
+  return truncateText(title, MAX_TITLE_LENGTH - suffix.length) + suffix;
+}
+
+/** Text above the size limit of a body continues in further notes. */
+async function stageNotes(staging, {title, paragraphs}, {folderId}) {
+  const bodyFieldsList = await staging.writeBodies(serializeBodies(paragraphs));
+  const items = bodyFieldsList.map((bodyFields, partIndex) =>
+    createNoteRecord({
+      title: getPartTitle(title, partIndex),
+      folderId,
+      ...bodyFields,
+    }),
+  );
+  return {items, chapters: [], pages: []};
+}
+
+/** Text above the size limit of a body continues on untitled pages. */
+async function stagePages(staging, draftPages, chapterId) {
+  const parts = draftPages.flatMap(({title, paragraphs}) =>
+    serializeBodies(paragraphs).map((html, partIndex) => ({
+      html,
+      title: partIndex === 0 ? title : '',
+    })),
+  );
+  const bodyFieldsList = await staging.writeBodies(parts.map(({html}) => html));
+  return parts.map(({title}, order) =>
+    createPageRecord({chapterId, title, order, ...bodyFieldsList[order]}),
+  );
+}
+
+async function stageBook(staging, draft, {folderId, reportProgress}) {
+  const book = createBookRecord({title: draft.title, folderId});
+  const chapters = draft.chapters.map(({title}, order) =>
+    createChapterRecord({bookId: book.id, title, order}),
+  );
+  const pagesByChapter = [];
+  for (const {id, order} of chapters) {
+    await reportProgress(order / chapters.length);
+    pagesByChapter.push(
+      await stagePages(staging, draft.chapters[order].pages, id),
+    );
+  }
+  return {items: [book], chapters, pages: pagesByChapter.flat()};
+}
+
+async function stageImages(
+  staging,
+  owners,
+  {ownerType, images, fileSystem, reportProgress},
+) {
+  const imagesById = indexById(images);
+  const media = [];
+  for (const owner of owners) {
+    for (const mediaId of owner.mediaIds) {
+      const {dataBase64, ...fields} = imagesById.get(mediaId);
+      const {localPath, path} = await staging.reserveMediaFile();
+      await fileSystem.writeBase64(path, dataBase64);
+      const fileName = fields.mime.replace('/', '.');
+      media.push({
+        ...fields,
+        ownerType,
+        ownerId: owner.id,
+        kind: 'image',
+        fileName,
+        localPath,
+      });
+      await reportProgress(1);
+    }
+  }
+  return media;
+}
+
+/**
+ * Stores a note or book draft and its images in one commit, so a failure leaves
+ * nothing behind. Resolves to the new records by collection name.
+ */
+export function saveDraft(
+  {libraryStore, services},
+  draft,
+  {folderId, images, reportProgress},
+) {
+  const isBook = 'chapters' in draft;
+  return libraryStore.withStaging(async staging => {
+    const stageRecords = isBook ? stageBook : stageNotes;
+    const records = await stageRecords(staging, draft, {
+      folderId,
+      reportProgress,
+    });
+    records.media = await stageImages(
+      staging,
+      isBook ? records.pages : records.items,
+      {
+        ownerType: isBook ? 'page' : 'item',
+        images,
+        fileSystem: services.fileSystem,
+        reportProgress,
+      },
+    );
+    await reportProgress(1);
+    await libraryStore.commit(changes => {
+      libraryStore.assertLiveFolder(folderId);
+      for (const [collectionName, collection] of Object.entries(records)) {
+        collection.forEach(record => changes.put(collectionName, record));
+      }
+    });
+    return records;
+  });
+}
