@@ -80,6 +80,20 @@ it('keeps a body that a commit hands to another record', async () => {
   expect(await libraryStore.readBody(note.bodyId)).toBe('<p>one</p>');
 });
 
+it('keeps a committed body when a media record has the same id', async () => {
+  const {libraryStore, services} = await createTestStore();
+
+  await libraryStore.withStaging(async staging => {
+    const [bodyFields] = await staging.writeBodies(['<p>one</p>']);
+    await libraryStore.commit(changes => {
+      changes.put('items', {id: '1', ...bodyFields});
+      changes.put('media', {id: '1'});
+    });
+  });
+
+  expect(await listStoredResourceIds(services)).toHaveLength(1);
+});
+
 it('removes a staged body when its commit fails', async () => {
   const {libraryStore, services} = await createTestStore();
   services.writeFaults.failWriteAt(2);

@@ -10,8 +10,8 @@ export class ChangeSet {
   /** The stored records that this change set removes or replaces. */
   supersededRecords = [];
 
-  /** The records that this change set adds or replaces, by id. */
-  writtenRecordsById = new Map();
+  /** The records that this change set adds or replaces. */
+  writtenRecords = new Set();
 
   clearsLibrary = false;
 
@@ -25,14 +25,13 @@ export class ChangeSet {
     const {recordsById} = this.getRecordDraft(collectionName, record);
     this.markSuperseded(recordsById.get(record.id));
     recordsById.set(record.id, record);
-    this.writtenRecordsById.set(record.id, record);
+    this.writtenRecords.add(record);
   }
 
   remove(collectionName, record) {
     const {recordsById} = this.getRecordDraft(collectionName, record);
     this.markSuperseded(recordsById.get(record.id));
     recordsById.delete(record.id);
-    this.writtenRecordsById.delete(record.id);
   }
 
   setSettings(settings) {
@@ -46,7 +45,6 @@ export class ChangeSet {
   /** Empties every shard and rewrites every document, unreadable ones included. */
   clearLibrary() {
     this.clearsLibrary = true;
-    this.writtenRecordsById.clear();
     const {settings, fonts} = this.library;
     this.documentsByKey = {settings, fonts, ...this.documentsByKey};
     for (const collectionName of COLLECTION_NAMES) {
@@ -76,6 +74,7 @@ export class ChangeSet {
   markSuperseded(record) {
     if (record) {
       this.supersededRecords.push(record);
+      this.writtenRecords.delete(record);
     }
   }
 

@@ -97,9 +97,9 @@ export function createLibraryDatabase(services, onChange) {
   }
 
   /** Marks the resources of changes as committed and returns those left unreferenced. */
-  function transferResources({writtenRecordsById, supersededRecords}) {
+  function transferResources({writtenRecords, supersededRecords}) {
     const referencedIds = new Set();
-    for (const record of writtenRecordsById.values()) {
+    for (const record of writtenRecords) {
       protectedIds.add(record.id);
       referencedIds.add(getResourceId(record));
       uncommittedResourceIds.delete(getResourceId(record));
