@@ -1,3 +1,83 @@
-export function FontPickerScreen() {
-  return null;
-}
+import {FlashList} from '@shopify/flash-list';
+import {observer} from 'mobx-react';
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SearchField} from '../components/controls/search_field';
+import {FontCategoryFilter} from '../components/settings/font_category_filter';
+import {FontCell} from '../components/settings/font_cell';
+import {FontListingStatus} from '../components/settings/font_listing_status';
+import {WritingSample} from '../components/settings/writing_sample';
+import {useStores} from '../components/store_context';
+import {useColumnStyle} from '../components/use_column_style';
+import {SCREEN_PADDING} from '../theme/tokens';
+import {SYSTEM_FONT_FAMILY} from '../utils/settings';
+
+const SYSTEM_FONT = {family: SYSTEM_FONT_FAMILY};
+
+/** A fraction of the window, so that a short window leaves room for the list. */
+const SAMPLE_HEIGHT_FRACTION = 0.14;
+
+const renderFont = ({item}) => <FontCell metadata={item} />;
+
+export const FontPickerScreen = observer(function FontPickerScreen() {
+  const {t} = useTranslation();
+  const {fontStore} = useStores();
+  const insets = useSafeAreaInsets();
+  const {height: windowHeight} = useWindowDimensions();
+  const columnStyle = useColumnStyle();
+  const listRef = useRef(null);
+  const [filter, setFilter] = useState({query: '', category: null});
+
+  useEffect(() => {
+    fontStore.loadListing();
+  }, [fontStore]);
+
+  function updateFilter(patch) {
+    setFilter({...filter, ...patch});
+    listRef.current.scrollToOffset({offset: 0, animated: false});
+  }
+
+  const families = fontStore.filterFamilies(filter);
+  const isFiltered = filter.query !== '' || filter.category !== null;
+
+  return (
+    <>
+      <View style={[columnStyle, styles.header]}>
+        <WritingSample height={windowHeight * SAMPLE_HEIGHT_FRACTION} />
+        <SearchField
+          label={t('settings.fonts.search')}
+          value={filter.query}
+          onChangeText={query => updateFilter({query})}
+        />
+      </View>
+      <FlashList
+        ref={listRef}
+        data={isFiltered ? families : [SYSTEM_FONT, ...families]}
+        keyExtractor={({family}) => family}
+        renderItem={renderFont}
+        contentContainerStyle={{paddingBottom: insets.bottom + SCREEN_PADDING}}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{disabled: true}}
+        ListHeaderComponent={
+          <View style={[columnStyle, styles.categories]}>
+            <FontCategoryFilter
+              selectedCategory={filter.category}
+              onChange={category => updateFilter({category})}
+            />
+          </View>
+        }
+        ListFooterComponent={
+          <FontListingStatus hasMatches={families.length > 0} />
+        }
+      />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: {gap: 12, paddingBottom: 12},
+  categories: {paddingBottom: 8},
+});

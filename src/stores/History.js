@@ -1,7 +1,6 @@
 import noop from 'lodash/noop';
 import sortBy from 'lodash/sortBy';
 import {getRoot, types} from 'mobx-state-tree';
-import {normalizeHtml} from '../formats/html/normalize_html';
 import {OWNER_COLLECTION_NAMES} from '../storage/collections';
 import {createVersion} from '../storage/create_version';
 import {
@@ -9,7 +8,14 @@ import {
   selectVersionsToPrune,
 } from '../storage/prune_versions';
 import {UnreadableDataError} from '../utils/errors';
+import {
+  parseBlocks,
+  serializeBlocks,
+  summarizeBlocks,
+} from './editor/body_blocks';
+import {putImageSizes} from './editor/put_image_sizes';
 import {isLargeRemoval} from './history/is_large_removal';
+import {touchBook} from './library/book_changes';
 
 const VERSION_INTERVAL_MS = 10 * 60 * 1000;
 
@@ -68,6 +74,29 @@ export const HistoryStore = types
       }
     }
 
+    function replaceOwnerBody(changes, {ownerType, ownerId}, bodyFields) {
+      const {libraryStore} = getRoot(self);
+      const collectionName = OWNER_COLLECTION_NAMES[ownerType];
+      const record = libraryStore.requireRecord(collectionName, ownerId);
+      keepVersion(changes, {ownerType, record, reason: 'restore'});
+      changes.put(collectionName, {
+        ...record,
+        ...bodyFields,
+        updatedAt: Date.now(),
+      });
+      if (ownerType === 'page') {
+        const {bookId} = libraryStore.requireRecord(
+          'chapters',
+          record.chapterId,
+        );
+        touchBook(libraryStore, changes, bookId);
+      }
+    }
+
+    function readBlocks({bodyId}) {
+      return getRoot(self).libraryStore.readBody(bodyId).then(parseBlocks);
+    }
+
     return {
       /**
        * Called inside the commit of each save. Keeps the previous body when
@@ -110,27 +139,23 @@ export const HistoryStore = types
       },
 
       async readVersionHtml(version) {
-        const {libraryStore} = getRoot(self);
-        return normalizeHtml(await libraryStore.readBody(version.bodyId));
+        return serializeBlocks(await readBlocks(version));
       },
 
       /** The replaced body, pending edits included, becomes a version itself. */
       async restoreVersion(version) {
         const {editorStore, libraryStore} = getRoot(self);
-        const {ownerType, ownerId} = version;
-        const collectionName = OWNER_COLLECTION_NAMES[ownerType];
-        const html = await self.readVersionHtml(version);
+        const blocks = await readBlocks(version);
+        const html = serializeBlocks(blocks);
         await editorStore.savePendingEdits();
         await libraryStore.withStaging(async staging => {
-          const [bodyFields] = await staging.writeBodies([html]);
+          const bodyId = await staging.writeBody(html);
           await libraryStore.commit(changes => {
-            const record = libraryStore.requireRecord(collectionName, ownerId);
-            keepVersion(changes, {ownerType, record, reason: 'restore'});
-            changes.put(collectionName, {
-              ...record,
-              ...bodyFields,
-              updatedAt: Date.now(),
+            replaceOwnerBody(changes, version, {
+              bodyId,
+              ...summarizeBlocks(blocks),
             });
+            putImageSizes(libraryStore, changes, html);
           });
         });
       },

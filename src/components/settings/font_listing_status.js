@@ -1,0 +1,50 @@
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {useTheme} from '../../theme/theme_context';
+import {AppText} from '../controls/app_text';
+import {Button} from '../controls/button';
+import {useStores} from '../store_context';
+
+const MESSAGE_KEYS_BY_STATUS = {
+  idle: 'settings.fonts.loading',
+  loading: 'settings.fonts.loading',
+  loaded: 'settings.fonts.noMatches',
+  unreachable: 'settings.fonts.offline',
+};
+
+/** Explains, below the font list, why it is short or empty. */
+export const FontListingStatus = observer(function FontListingStatus({
+  hasMatches,
+}) {
+  const {t} = useTranslation();
+  const {fontStore} = useStores();
+  const {colors} = useTheme();
+  const {listingStatus} = fontStore;
+
+  if (listingStatus === 'loaded' && hasMatches) {
+    return null;
+  }
+  return (
+    <View style={styles.container}>
+      {listingStatus === 'loading' && (
+        <ActivityIndicator aria-hidden color={colors.accent} />
+      )}
+      <AppText aria-live="polite" color="secondaryText" style={styles.message}>
+        {t(MESSAGE_KEYS_BY_STATUS[listingStatus])}
+      </AppText>
+      {listingStatus === 'unreachable' && (
+        <Button
+          variant="secondary"
+          label={t('common.retry')}
+          onPress={() => fontStore.loadListing()}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  container: {alignItems: 'center', gap: 12, padding: 24},
+  message: {textAlign: 'center'},
+});
