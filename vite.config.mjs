@@ -43,6 +43,10 @@ export default defineConfig({
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: {moduleTypes: MODULE_TYPES},
+    rolldownOptions: {
+      moduleTypes: MODULE_TYPES,
+      // The libraries' 'use client' directives matter only to server rendering.
+      checks: {moduleLevelDirective: false},
+    },
   },
 });

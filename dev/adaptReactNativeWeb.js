@@ -17,6 +17,16 @@ function installBackHandler() {
   });
 }
 
+/** On a phone, pressing a toolbar button leaves the focus in the editor. */
+function keepFocusOnToolbarPress() {
+  const handleMouseDown = event => {
+    if (event.target.matches('[role=toolbar] :not(input), [role=toolbar]')) {
+      event.preventDefault();
+    }
+  };
+  window.addEventListener('mousedown', handleMouseDown, {capture: true});
+}
+
 /** The native driver is right for a phone, and the browser's fallback works. */
 function ignoreNativeDriverWarning() {
   const printWarning = console.warn;
@@ -27,8 +37,9 @@ function ignoreNativeDriverWarning() {
   };
 }
 
-/** Covers the phone features that react-native-web only reports as missing. */
+/** Removes the differences between react-native-web and a phone that affect the app. */
 export function adaptReactNativeWeb() {
   installBackHandler();
+  keepFocusOnToolbarPress();
   ignoreNativeDriverWarning();
 }

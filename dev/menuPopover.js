@@ -8,6 +8,7 @@ import {
   Text,
   useWindowDimensions,
 } from 'react-native';
+import {useTheme} from '../src/theme/theme_context';
 import {MenuItems} from './menuItems';
 import {SYSTEM_COLORS} from './systemColors';
 
@@ -16,8 +17,9 @@ const WINDOW_MARGIN = 8;
 const ANCHOR_GAP = 4;
 
 /** Positions the menu at the anchor, on the side that has more space. */
-function getMenuPosition(anchor, window) {
-  const isInRightHalf = anchor.x > window.width / 2;
+function getMenuPosition(anchor, window, direction) {
+  const anchorStart = direction === 'rtl' ? anchor.x + anchor.width : anchor.x;
+  const isInRightHalf = anchorStart > window.width / 2;
   const left = clamp(
     isInRightHalf ? anchor.x + anchor.width - MENU_WIDTH : anchor.x,
     WINDOW_MARGIN,
@@ -37,6 +39,7 @@ export function MenuPopover({
   onSelect,
 }) {
   const colors = SYSTEM_COLORS[colorScheme];
+  const {direction} = useTheme();
   const window = useWindowDimensions();
   const [anchor, setAnchor] = useState(null);
   const [menu, setMenu] = useState(rootMenu);
@@ -51,10 +54,13 @@ export function MenuPopover({
     <Modal transparent onRequestClose={onClose}>
       <ScrollView
         role="menu"
+        tabIndex={-1}
         style={[
           styles.menu,
           {backgroundColor: colors.surface},
-          anchor ? getMenuPosition(anchor, window) : styles.offscreen,
+          anchor
+            ? getMenuPosition(anchor, window, direction)
+            : styles.offscreen,
         ]}>
         {Boolean(menu.title) && (
           <Text

@@ -1,0 +1,84 @@
+const assert = require('node:assert/strict');
+const fs = require('node:fs');
+const {name: appName} = require('../../app.json');
+const libraryStrings = require('../../src/locales/en/library.json');
+const {buildBundle} = require('./build_bundle');
+const {getProjectPath, runProgram} = require('./project');
+const {runBundle} = require('./run_bundle');
+
+const HERMESC_PATHS = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+const DEVELOPMENT_MODULES = [
+  /^(dev|__tests__|e2e|bench|scripts)\//,
+  /node_modules\/(react-dom|react-native-web|idb-keyval)\//,
+];
+
+/** Modules that must load on first use and not at startup. */
+const DEFERRED_MODULES = [
+  /^src\/formats\/(backup|export|import)\//,
+  /^src\/locales\/(?!en\/)[^/]+\//,
+  /node_modules\/(docx|fflate|jszip|mammoth|markdown-it|mdast-util-[^/]+|valibot)\//,
+  /node_modules\/moment\/locale\//,
+];
+
+function findMatches(modulePaths, patterns) {
+  return modulePaths.filter(modulePath =>
+    patterns.some(pattern => pattern.test(modulePath)),
+  );
+}
+
+function formatSize(filePath) {
+  return `${(fs.statSync(filePath).size / 1e6).toFixed(1)} MB`;
+}
+
+/** Returns the path of the bytecode. */
+function compileBundle(bundlePath) {
+  const bytecodePath = `${bundlePath}.hbc`;
+  const compilerPath = getProjectPath(
+    'node_modules/hermes-compiler/hermesc',
+    HERMESC_PATHS[process.platform],
+  );
+  runProgram(compilerPath, [
+    '-O',
+    '-w',
+    '-emit-binary',
+    '-out',
+    bytecodePath,
+    bundlePath,
+  ]);
+  return bytecodePath;
+}
+
+/** Runs the app up to its first screen and returns the paths of the evaluated modules. */
+async function launchApp(bundle) {
+  const {context, evaluatedPaths, renderedTexts, waitUntil} = runBundle(bundle);
+  context.RN$AppRegistry.runApplication(appName, {
+    rootTag: 1,
+    initialProps: {},
+    fabric: true,
+  });
+  await waitUntil(() => renderedTexts.includes(libraryStrings.emptyLibrary));
+  return evaluatedPaths;
+}
+
+async function checkReleaseBundle(platform) {
+  const bundle = buildBundle('index.js', platform);
+  assert.deepEqual(findMatches(bundle.modulePaths, DEVELOPMENT_MODULES), []);
+
+  const startupPaths = await launchApp(bundle);
+  assert.ok(startupPaths.includes('src/screens/Library.js'));
+  assert.deepEqual(findMatches(startupPaths, DEFERRED_MODULES), []);
+
+  const bytecodePath = compileBundle(bundle.bundlePath);
+  return [
+    `${formatSize(bundle.bundlePath)} of JavaScript`,
+    `${formatSize(bytecodePath)} of bytecode`,
+    `${startupPaths.length} of ${bundle.modulePaths.length} modules run at startup`,
+  ].join(', ');
+}
+
+module.exports = {checkReleaseBundle};
