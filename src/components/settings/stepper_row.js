@@ -7,7 +7,6 @@ import {useStyles} from '../../theme/theme_context';
 import {CARD_RADIUS} from '../../theme/tokens';
 import {AppText} from '../controls/app_text';
 import {IconButton} from '../controls/icon_button';
-import {SettingRow} from './setting_row';
 
 export function StepperRow({
   label,
@@ -22,7 +21,8 @@ export function StepperRow({
   const styles = useStyles(createStyles);
   const valueText = formatNumber(value, i18n.language);
   return (
-    <SettingRow label={label}>
+    <View style={styles.row}>
+      <AppText style={styles.label}>{label}</AppText>
       <View style={styles.stepper}>
         <IconButton
           icon={MinusIcon}
@@ -42,12 +42,20 @@ export function StepperRow({
           onPress={() => onChange(value + step)}
         />
       </View>
-    </SettingRow>
+    </View>
   );
 }
 
 const createStyles = colors =>
   StyleSheet.create({
+    row: {
+      alignItems: 'center',
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      gap: 12,
+      paddingVertical: 8,
+    },
+    label: {flexGrow: 1, flexShrink: 1},
     stepper: {
       alignItems: 'center',
       backgroundColor: colors.field,

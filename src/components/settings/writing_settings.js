@@ -5,10 +5,10 @@ import {
   LINE_HEIGHT_RANGE,
   SYSTEM_FONT_FAMILY,
 } from '../../utils/settings';
+import {SwitchCell} from '../cells/switch_cell';
 import {useStores} from '../store_context';
 import {PickerLink} from './picker_link';
 import {StepperRow} from './stepper_row';
-import {SwitchRow} from './switch_row';
 import {useUpdateSettings} from './use_update_settings';
 
 function describeFont(t, selectedFamily, activeFamily) {
@@ -53,10 +53,10 @@ export const WritingSettings = observer(function WritingSettings() {
         step={0.1}
         onChange={lineHeight => updateSettings({lineHeight})}
       />
-      <SwitchRow
+      <SwitchCell
         label={t('settings.showLines')}
         value={settingsStore.showLines}
-        onChange={showLines => updateSettings({showLines})}
+        onValueChange={showLines => updateSettings({showLines})}
       />
     </>
   );
