@@ -20,17 +20,28 @@ function assertBodySize(html) {
  * onStage receives each resource before it is written.
  */
 export function createStaging({keyValueStore, fileSystem}, onStage) {
+  async function stageBodies(htmlList) {
+    htmlList.forEach(assertBodySize);
+    const bodies = htmlList.map(html => ({
+      bodyId: html ? createId() : null,
+      html,
+    }));
+    const storedBodies = bodies.filter(({bodyId}) => bodyId);
+    storedBodies.forEach(({bodyId}) => onStage({bodyId}));
+    await writeBodies(keyValueStore, storedBodies);
+    return bodies;
+  }
+
   return {
-    /** Returns, for each canonical HTML string, the fields of its record. */
+    /** Returns the bodyId for canonical html; null if html is empty. */
+    async writeBody(html) {
+      const [{bodyId}] = await stageBodies([html]);
+      return bodyId;
+    },
+
+    /** Returns, for each canonical HTML string, the body fields of its record. */
     async writeBodies(htmlList) {
-      htmlList.forEach(assertBodySize);
-      const bodies = htmlList.map(html => ({
-        bodyId: html ? createId() : null,
-        html,
-      }));
-      const storedBodies = bodies.filter(({bodyId}) => bodyId);
-      storedBodies.forEach(({bodyId}) => onStage({bodyId}));
-      await writeBodies(keyValueStore, storedBodies);
+      const bodies = await stageBodies(htmlList);
       return bodies.map(({bodyId, html}) => ({bodyId, ...summarizeBody(html)}));
     },
 

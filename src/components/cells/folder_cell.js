@@ -36,6 +36,11 @@ export const FolderCell = memo(function FolderCell({folder}) {
 
 const createStyles = colors =>
   StyleSheet.create({
-    card: {alignItems: 'center', backgroundColor: colors.sidebar},
+    card: {
+      alignItems: 'center',
+      backgroundColor: colors.background,
+      borderColor: colors.border,
+      borderWidth: 1,
+    },
     name: {flex: 1},
   });

@@ -11,13 +11,24 @@ import {getDisplayTitle, ICONS_BY_KIND} from '../record_display';
 import {useStores} from '../store_context';
 import {RecordCard} from './record_card';
 
+function describeBook(t, {sections, wordCount}) {
+  return [
+    t('common.counts.chapter', {count: sections.length}),
+    t('common.counts.word', {count: wordCount}),
+  ].join(t('common.listSeparator'));
+}
+
 /** currentTime is the reference for the "updated" time. */
 export const ItemCell = observer(function ItemCell({item, currentTime}) {
   const {t, i18n} = useTranslation();
   const navigation = useNavigation();
-  const {libraryListStore, libraryStore} = useStores();
+  const {bookStore, libraryListStore, libraryStore} = useStores();
   const actions = useItemActions(item);
+  const outline = useFocusedValue(
+    () => item.kind === 'book' && bookStore.getOutline(item.id),
+  );
 
+  const summary = outline ? describeBook(t, outline) : item.previewText;
   const title = getDisplayTitle(t, item);
   const showsFolder = libraryListStore.currentFolderId === null;
   const details = [
@@ -29,7 +40,7 @@ export const ItemCell = observer(function ItemCell({item, currentTime}) {
     t(`common.kinds.${item.kind}`),
     item.isPinned && t('library.pinned'),
     ...details,
-    item.previewText,
+    summary,
   ].filter(Boolean);
 
   function openItem() {
@@ -53,9 +64,9 @@ export const ItemCell = observer(function ItemCell({item, currentTime}) {
         <AppText variant="heading" numberOfLines={2}>
           {title}
         </AppText>
-        {Boolean(item.previewText) && (
+        {Boolean(summary) && (
           <AppText variant="detail" numberOfLines={2}>
-            {item.previewText}
+            {summary}
           </AppText>
         )}
         <AppText variant="caption" color="secondaryText" numberOfLines={1}>

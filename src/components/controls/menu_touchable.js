@@ -1,7 +1,7 @@
 import noop from 'lodash/noop';
-import {useAction} from '../use_action';
 import {ActionMenu} from './action_menu';
 import {Touchable} from './touchable';
+import {useAccessibilityActions} from './use_accessibility_actions';
 
 /** Shorter than the native long press of either platform (400 ms and 500 ms). */
 const LONG_PRESS_DELAY_MS = 350;
@@ -11,24 +11,12 @@ const LONG_PRESS_DELAY_MS = 350;
  * actions to screen readers.
  */
 export function MenuTouchable({actions, containerStyle, ...touchableProps}) {
-  const runAction = useAction();
-  const enabledActions = actions.filter(action => !action.isDisabled);
-
-  function handleAccessibilityAction({nativeEvent}) {
-    const action = enabledActions.find(
-      ({label}) => label === nativeEvent.actionName,
-    );
-    runAction(action.onSelect);
-  }
+  const accessibilityProps = useAccessibilityActions(actions);
 
   return (
     <ActionMenu shouldOpenOnLongPress actions={actions} style={containerStyle}>
       <Touchable
-        accessibilityActions={enabledActions.map(({label}) => ({
-          name: label,
-          label,
-        }))}
-        onAccessibilityAction={handleAccessibilityAction}
+        {...accessibilityProps}
         // Without a long press handler, releasing the menu's long press calls onPress.
         onLongPress={noop}
         delayLongPress={LONG_PRESS_DELAY_MS}

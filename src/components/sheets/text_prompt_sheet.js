@@ -6,7 +6,14 @@ import {useSheetSubmit} from './use_sheet_submit';
 
 /** Asks for one line of text. The sheet stays open while payload.onSubmit(text) rejects. */
 export function TextPromptSheet({payload}) {
-  const {title, label, submitLabel, maxLength, initialText = ''} = payload;
+  const {
+    title,
+    label,
+    submitLabel,
+    inputMode,
+    maxLength,
+    initialText = '',
+  } = payload;
   const [text, setText] = useState(initialText);
   const {submitValue, errorMessage, clearError} = useSheetSubmit(
     payload.onSubmit,
@@ -25,6 +32,7 @@ export function TextPromptSheet({payload}) {
         enterKeyHint="done"
         submitBehavior="submit"
         errorMessage={errorMessage}
+        inputMode={inputMode}
         label={label}
         maxLength={maxLength}
         value={text}
