@@ -1,0 +1,42 @@
+import {when} from 'mobx';
+import {PNG} from 'pngjs';
+import {createTestStore} from './create_test_store';
+
+export const PNG_BYTES = new Uint8Array(
+  PNG.sync.write(new PNG({width: 4, height: 3})),
+);
+
+/** Resolves to the OpenDocument once its body has been read. */
+export async function openDocument({editorStore}, documentId, draft) {
+  const document = editorStore.openDocument({documentId, draft});
+  await when(() => document.status !== 'loading');
+  return document;
+}
+
+/** Creates a note with noteFields in a new store and opens it. */
+export async function openNote(noteFields = {bodyHtml: '<p>old</p>'}) {
+  const rootStore = await createTestStore();
+  const note = await rootStore.libraryStore.createNote(noteFields);
+  const document = await openDocument(rootStore, note.id);
+  return {rootStore, note, document};
+}
+
+export async function openDraft() {
+  const rootStore = await createTestStore();
+  const document = await openDocument(rootStore, 'draft', {folderId: null});
+  return {rootStore, document};
+}
+
+/** Applies the change of a user who edits the body until it equals blocks. */
+export function replaceBody(document, ...blocks) {
+  const deleteCount = document.prepareEditorBlocks().length;
+  document.applySplice({index: 0, deleteCount, blocks});
+}
+
+/** Resolves to the body that a restart would find. */
+export async function readStoredBody({services}, {collectionName, id}) {
+  const {libraryStore} = await createTestStore(services);
+  return libraryStore.readBody(
+    libraryStore.requireRecord(collectionName, id).bodyId,
+  );
+}
