@@ -9,6 +9,7 @@ import {Icon} from '../controls/icon';
 import {useItemActions} from '../library/use_item_actions';
 import {getDisplayTitle, ICONS_BY_KIND} from '../record_display';
 import {useStores} from '../store_context';
+import {useFocusedValue} from '../use_focused_value';
 import {RecordCard} from './record_card';
 
 function describeBook(t, {sections, wordCount}) {
