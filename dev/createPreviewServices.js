@@ -7,7 +7,6 @@ import {openIndexedDbTable} from './indexedDbTable';
 import {createPreviewFileServices} from './previewFileServices';
 import {PreviewRichEditor} from './previewRichEditor';
 import {previewToast} from './previewToast';
-import {PreviewWebView} from './previewWebView';
 import {readFontFileInBrowser} from './readFontFileInBrowser';
 
 /** Returns the fakes, persisted and connected to the browser's own features. */
@@ -41,7 +40,6 @@ export async function createPreviewServices() {
         />
       ),
       RichEditor: PreviewRichEditor,
-      WebView: PreviewWebView,
     },
   };
 }

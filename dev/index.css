@@ -70,6 +70,16 @@ html[dir='rtl'] .r-textAlign-fdjqy7 {
   scrollbar-width: none;
 }
 
+/* On a phone, a multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* Otherwise the browser scrolls and cancels the drag gesture. */
+[data-testid='drag-handle'] {
+  touch-action: none;
+}
+
 .toast {
   position: fixed;
   inset: auto 24px 104px;

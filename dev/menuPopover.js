@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {
   Modal,
   Pressable,
@@ -29,6 +29,22 @@ function getMenuPosition(anchor, window, direction) {
   const bottom = window.height - anchor.y + ANCHOR_GAP;
   const maxHeight = window.height - Math.min(top, bottom) - WINDOW_MARGIN;
   return top < bottom ? {left, top, maxHeight} : {left, bottom, maxHeight};
+}
+
+/** Ignores the click that a browser sends when the opening long press ends. */
+function Backdrop({onPress}) {
+  const isPressedRef = useRef(false);
+
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      style={StyleSheet.absoluteFill}
+      onPointerDown={() => (isPressedRef.current = true)}
+      onPress={() => isPressedRef.current && onPress()}
+      onContextMenu={event => event.preventDefault()}
+    />
+  );
 }
 
 export function MenuPopover({
@@ -75,12 +91,7 @@ export function MenuPopover({
           onPress={action => (action.subactions ? setMenu : onSelect)(action)}
         />
       </ScrollView>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        style={StyleSheet.absoluteFill}
-        onPress={onClose}
-      />
+      <Backdrop onPress={onClose} />
     </Modal>
   );
 }

@@ -2,7 +2,6 @@ import './utils/polyfills';
 import {MenuView} from '@react-native-menu/menu';
 import {AppRegistry} from 'react-native';
 import {RichEditor} from 'react-native-pell-rich-editor';
-import {WebView} from 'react-native-webview';
 import {name as appName} from '../app.json';
 import {createFontCatalog} from './api/FontCatalog';
 import {appearance} from './native/appearance';
@@ -38,7 +37,7 @@ const rootStore = createRootStore({
   permissions,
   shareSheet,
   toast,
-  views: {MenuView, RichEditor, WebView},
+  views: {MenuView, RichEditor},
 });
 
 function PhoneApp() {
