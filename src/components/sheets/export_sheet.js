@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {JobProgress} from '../controls/job_progress';
 import {ChapterList} from '../export/chapter_list';
 import {FORMAT_OPTIONS, FormatList} from '../export/format_list';
-import {PageOptions} from '../export/page_options';
+import {SubmissionSwitch} from '../export/submission_switch';
 import {ScopePicker} from '../export/scope_picker';
 import {useExport} from '../export/use_export';
 import {getDisplayTitle} from '../record_display';
@@ -64,9 +64,9 @@ export const ExportSheet = observer(function ExportSheet({
           onChooseChapter={() => setIsChoosingChapter(true)}
         />
       )}
-      <PageOptions
-        usesSubmissionFormat={usesSubmissionFormat}
-        onChange={setUsesSubmissionFormat}
+      <SubmissionSwitch
+        value={usesSubmissionFormat}
+        onValueChange={setUsesSubmissionFormat}
       />
       <FormatList
         disabled={activeFormat !== null}

@@ -12,7 +12,8 @@ export function renderImage(run, {relationships, pageLayout, indent}) {
   const description = escape(run.alt);
   const properties = `id="${uniqueId()}" name="${entryName}" descr="${description}"`;
   return (
-    `<w:r><w:drawing><wp:inline><wp:extent ${size}/><wp:docPr ${properties}/>` +
+    '<w:r><w:drawing><wp:inline distT="0" distB="0" distL="0" distR="0">' +
+    `<wp:extent ${size}/><wp:docPr ${properties}/>` +
     `<a:graphic xmlns:a="${DRAWING_NAMESPACE}/main">` +
     `<a:graphicData uri="${DRAWING_NAMESPACE}/picture">` +
     `<pic:pic xmlns:pic="${DRAWING_NAMESPACE}/picture">` +
