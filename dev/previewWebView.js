@@ -1,4 +1,4 @@
-import {useImperativeHandle, useRef} from 'react';
+import {useEffect, useImperativeHandle, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 const FRAME_STYLE = {width: '100%', height: '100%', border: 0};
@@ -23,6 +23,18 @@ export function PreviewWebView({
     }),
     [],
   );
+
+  // On a phone, pressing a button does not take focus from a WebView.
+  useEffect(() => {
+    function keepFocus(event) {
+      const isFrameFocused = document.activeElement === frameRef.current;
+      if (isFrameFocused && !event.target.closest('input, textarea')) {
+        event.preventDefault();
+      }
+    }
+    document.addEventListener('mousedown', keepFocus);
+    return () => document.removeEventListener('mousedown', keepFocus);
+  }, []);
 
   function handleLoad() {
     const frameWindow = frameRef.current.contentWindow;

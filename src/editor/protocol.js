@@ -13,9 +13,10 @@
  */
 export const EditorCommand = Object.freeze({
   /**
-   * `{documentId, blocks}`: shows canonical top-level blocks (`[]` for an empty
-   * body), clears the undo stack and puts the caret at the start. It posts no
-   * BLOCKS_CHANGED. The body is read-only until the first load.
+   * `{documentId, blocks, isReadOnly?}`: shows canonical top-level blocks (`[]`
+   * for an empty body), clears the undo stack and puts the caret at the start.
+   * It posts no BLOCKS_CHANGED. A read-only body can be selected and copied,
+   * and ignores taps and every command from FOCUS on except SET_IMAGE_DATA.
    */
   LOAD_DOCUMENT: 'loadDocument',
 
@@ -45,6 +46,9 @@ export const EditorCommand = Object.freeze({
 
   /** `{alignment}`: one of ALIGNMENTS. The active one resets to 'left'. */
   TOGGLE_ALIGNMENT: 'toggleAlignment',
+
+  /** Ticks or unticks the task at the selection, as a tap on its box does. */
+  TOGGLE_CHECKED: 'toggleChecked',
 
   INDENT: 'indent',
   OUTDENT: 'outdent',
@@ -114,12 +118,13 @@ export const EditorEvent = Object.freeze({
   BODY_LIMIT_REACHED: 'bodyLimitReached',
 
   /**
-   * `{state: {formats, alignment, canIndent, canOutdent, canUndo, canRedo}}`,
-   * where `formats` lists the active inline and block formats.
+   * `{state: {formats, alignment, isChecked, canIndent, canOutdent, canUndo,
+   * canRedo}}`. `formats` lists the active inline and block formats, and
+   * `isChecked` is null outside a task.
    */
   TOOLBAR_STATE_CHANGED: 'toolbarStateChanged',
 
-  /** `{counts: {wordCount, characterCount} | null}`: null for a caret. */
+  /** `{counts: {wordCount, characterCount} | null}`: null if no text is selected. */
   SELECTION_COUNTS_CHANGED: 'selectionCountsChanged',
 
   /** `{isFocused}` */
@@ -139,7 +144,7 @@ export const EditorEvent = Object.freeze({
   /** `{text, url}`: SET_LINK and REMOVE_LINK now act on this link. */
   LINK_TAPPED: 'linkTapped',
 
-  /** `{mediaIds}`: each id is requested once. Answer with SET_IMAGE_DATA. */
+  /** `{mediaIds}`: once per id and load. Answer with SET_IMAGE_DATA. */
   IMAGES_REQUESTED: 'imagesRequested',
 
   /**
@@ -176,5 +181,5 @@ export const ALIGNMENTS = Object.freeze(['left', 'center', 'right', 'justify']);
 export const MIN_IMAGE_WIDTH = 48;
 
 /** The text column is centred, with at least COLUMN_PADDING on each side. */
-export const MAX_COLUMN_WIDTH = 680;
 export const COLUMN_PADDING = 20;
+export {MAX_COLUMN_WIDTH} from '../theme/tokens';

@@ -12,7 +12,7 @@ import {getBodyEditorClass} from './body_editor_class';
  * takes an EditorCommand. If the system ends the WebView's process, a new
  * WebView is mounted and posts READY again.
  */
-export function BodyEditor({ref, onEvent}) {
+export function BodyEditor({ref, onEvent, nestedScrollEnabled = true}) {
   const RichEditor = getBodyEditorClass(useServices().views.RichEditor);
   const editorRef = useRef(null);
   const [mountCount, setMountCount] = useState(0);
@@ -33,6 +33,7 @@ export function BodyEditor({ref, onEvent}) {
         {...PELL_OPTIONS}
         allowsLinkPreview={false}
         injectedJavaScript={EDITOR_SCRIPT}
+        nestedScrollEnabled={nestedScrollEnabled}
         onContentProcessDidTerminate={remountEditor}
         onEvent={onEvent}
         onRenderProcessGone={remountEditor}

@@ -1,34 +1,36 @@
-import {EditorCommand, EditorEvent} from '../protocol';
+/**
+ * The entry point of the code that runs inside pell's document.
+ *
+ * model/ holds the body and its edits as plain data, view/ renders and reads
+ * the DOM, and input/ turns browser events into edits. document.js applies an
+ * edit to the model and the DOM, and posts it to the app.
+ */
+import {EditorEvent} from '../protocol';
+import {listenForCommands, postEvent} from './bridge';
+import {runCommand} from './commands';
+import {listenForInput} from './input/before_input';
+import {listenForBrowserChanges} from './input/browser_changes';
+import {listenForClipboard} from './input/clipboard';
+import {listenForComposition} from './input/composition';
+import {listenForShortcuts} from './input/shortcuts';
+import {listenForTaps} from './input/taps';
+import {
+  listenForFocusChanges,
+  listenForViewportChanges,
+} from './input/viewport';
+import {installDocument, isDocumentInstalled} from './view/install_document';
 
-const content = document.getElementById('content');
-let documentId = null;
-let blockCount = 0;
-
-function postEvent(type, fields) {
-  window.ReactNativeWebView.postMessage(
-    JSON.stringify({type, documentId, ...fields}),
-  );
+// Android can report one page load twice, and injects the script each time.
+if (!isDocumentInstalled()) {
+  installDocument();
+  listenForBrowserChanges();
+  listenForInput();
+  listenForComposition();
+  listenForShortcuts();
+  listenForClipboard();
+  listenForTaps();
+  listenForFocusChanges();
+  listenForViewportChanges();
+  listenForCommands(runCommand);
+  postEvent(EditorEvent.READY);
 }
-
-content.oninput = () => {
-  const blocks = Array.from(content.children, child => child.outerHTML);
-  postEvent(EditorEvent.BLOCKS_CHANGED, {
-    splice: {index: 0, deleteCount: blockCount, blocks},
-  });
-  blockCount = blocks.length;
-};
-
-window.addEventListener(
-  'message',
-  event => {
-    const command = JSON.parse(event.data);
-    if (command.type === EditorCommand.LOAD_DOCUMENT) {
-      documentId = command.documentId;
-      blockCount = command.blocks.length;
-      content.innerHTML = command.blocks.join('') || '<p><br></p>';
-    }
-  },
-  true,
-);
-
-postEvent(EditorEvent.READY);

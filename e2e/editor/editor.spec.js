@@ -1,0 +1,4 @@
+import {defineEditorTests} from './suites';
+import {chromiumTest} from './support/editor_tests';
+
+defineEditorTests(chromiumTest);
