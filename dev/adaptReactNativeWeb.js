@@ -1,6 +1,10 @@
 import {BackHandler} from 'react-native';
 
-const NATIVE_DRIVER_WARNING = 'Animated: `useNativeDriver` is not supported';
+const MAX_TAP_DISTANCE = 10;
+
+function addCaptureListener(eventName, listener) {
+  window.addEventListener(eventName, listener, {capture: true});
+}
 
 /** Makes the Escape key reach the listeners of Android's back button. */
 function installBackHandler() {
@@ -19,27 +23,38 @@ function installBackHandler() {
 
 /** On a phone, pressing a toolbar button leaves the focus in the editor. */
 function keepFocusOnToolbarPress() {
-  const handleMouseDown = event => {
+  addCaptureListener('mousedown', event => {
     if (event.target.matches('[role=toolbar] :not(input), [role=toolbar]')) {
       event.preventDefault();
     }
-  };
-  window.addEventListener('mousedown', handleMouseDown, {capture: true});
+  });
 }
 
-/** The native driver is right for a phone, and the browser's fallback works. */
-function ignoreNativeDriverWarning() {
-  const printWarning = console.warn;
-  console.warn = (message, ...values) => {
-    if (!String(message).startsWith(NATIVE_DRIVER_WARNING)) {
-      printWarning(message, ...values);
+/** On a phone a swipe cancels the press; a mouse drag still ends in a click. */
+function ignoreClickAfterDrag() {
+  let start = {x: 0, y: 0};
+  addCaptureListener('pointerdown', ({x, y}) => (start = {x, y}));
+  addCaptureListener('click', event => {
+    const distance = Math.hypot(event.x - start.x, event.y - start.y);
+    if (event.pointerType === 'mouse' && distance > MAX_TAP_DISTANCE) {
+      event.stopPropagation();
     }
-  };
+  });
+}
+
+/** react-native-web ignores another button's press but records its release. */
+function ignoreSecondaryButtonRelease() {
+  addCaptureListener('mouseup', event => {
+    if (event.button !== 0) {
+      event.stopPropagation();
+    }
+  });
 }
 
 /** Removes the differences between react-native-web and a phone that affect the app. */
 export function adaptReactNativeWeb() {
   installBackHandler();
   keepFocusOnToolbarPress();
-  ignoreNativeDriverWarning();
+  ignoreClickAfterDrag();
+  ignoreSecondaryButtonRelease();
 }

@@ -1,4 +1,5 @@
 import '../src/utils/polyfills';
+import './ignoreWebOnlyMessages';
 import {createRoot} from 'react-dom/client';
 import iconUrl from '../assets/icon.svg';
 import {createRootStore} from '../src/stores/Root';
