@@ -6,9 +6,9 @@ const IDEOGRAPHS =
 const SEPARATORS =
   '\\s\\u200b\\u2012-\\u2015\\u2026\\u2e3a\\u2e3b\\u3001-\\u3011\\uff01\\uff0c\\uff1a\\uff1b\\uff1f';
 
-/** The lookahead spares white space the slow Unicode property test. */
+/** Matching the white space after a word spares it the slow Unicode property test. */
 const WORD = new RegExp(
-  `[${IDEOGRAPHS}]|(?=\\S)[\\p{L}\\p{N}][^${SEPARATORS}${IDEOGRAPHS}]*`,
+  `[${IDEOGRAPHS}]|[\\p{L}\\p{N}][^${SEPARATORS}${IDEOGRAPHS}]*\\s*`,
   'gu',
 );
 

@@ -1,16 +1,9 @@
+import noop from 'lodash/noop';
+import {assertFileSize} from '../../utils/assert_file_size';
 import {decodeBase64} from '../../utils/bytes';
-import {FileTooLargeError} from '../../utils/errors';
 import {MEGABYTE} from '../../utils/limits';
 
 const READ_CHUNK_BYTES = MEGABYTE / 2;
-
-function assertFileSize(sizeBytes, maxBytes) {
-  if (sizeBytes > maxBytes) {
-    throw new FileTooLargeError(`sizeBytes ${sizeBytes} exceeds ${maxBytes}`, {
-      details: {limitMegabytes: maxBytes / MEGABYTE},
-    });
-  }
-}
 
 /** Returns the bytes of pickedFile, and leaves no temporary copy behind. */
 export async function readPickedFile(
@@ -18,7 +11,7 @@ export async function readPickedFile(
   pickedFile,
   {maxBytes, reportProgress},
 ) {
-  assertFileSize(pickedFile.sizeBytes ?? 0, maxBytes);
+  assertFileSize(pickedFile.sizeBytes, maxBytes);
   const path = await documentPicker.copyToTemporaryFile(pickedFile);
   try {
     const sizeBytes = await fileSystem.getFileSize(path);
@@ -34,6 +27,7 @@ export async function readPickedFile(
     }
     return bytes;
   } finally {
-    await fileSystem.removePath(path);
+    // The next launch removes a copy that stays.
+    await fileSystem.removePath(path).catch(noop);
   }
 }

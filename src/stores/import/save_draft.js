@@ -8,6 +8,7 @@ import {
   createNoteRecord,
   createPageRecord,
 } from '../library/create_records';
+import {stageDataImage} from '../media/stage_media';
 
 function getPartTitle(title, partIndex) {
   const suffix = partIndex === 0 ? '' : ` (${partIndex + 1})`;
@@ -59,24 +60,18 @@ async function stageBook(staging, draft, {folderId, reportProgress}) {
 async function stageImages(
   staging,
   owners,
-  {ownerType, images, fileSystem, reportProgress},
+  {ownerType, images, services, reportProgress},
 ) {
   const imagesById = indexById(images);
   const media = [];
   for (const owner of owners) {
     for (const mediaId of owner.mediaIds) {
-      const {dataBase64, ...fields} = imagesById.get(mediaId);
-      const {localPath, path} = await staging.reserveMediaFile();
-      await fileSystem.writeBase64(path, dataBase64);
-      const fileName = fields.mime.replace('/', '.');
-      media.push({
-        ...fields,
-        ownerType,
-        ownerId: owner.id,
-        kind: 'image',
-        fileName,
-        localPath,
-      });
+      const fields = await stageDataImage(
+        services,
+        staging,
+        imagesById.get(mediaId),
+      );
+      media.push({...fields, ownerType, ownerId: owner.id});
       await reportProgress(1);
     }
   }
@@ -105,7 +100,7 @@ export function saveDraft(
       {
         ownerType: isBook ? 'page' : 'item',
         images,
-        fileSystem: services.fileSystem,
+        services,
         reportProgress,
       },
     );

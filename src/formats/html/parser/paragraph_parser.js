@@ -1,4 +1,6 @@
+import {decodeHTML, decodeHTMLAttribute} from 'entities/decode';
 import {Parser} from 'htmlparser2';
+import mapValues from 'lodash/mapValues';
 import {NO_MARKS} from '../paragraph';
 import {createElementContext, createRootContext} from './element_context';
 import {createImageRun, resolveMediaImage} from './image_run';
@@ -8,8 +10,12 @@ import {splitSourceText} from './source_text';
 import {StyleSheet} from './style_sheet';
 import {joinTableRows} from './table_rows';
 
-/** XHTML files and Evernote close elements such as `<title/>` in the start tag. */
-const HTML_PARSER_OPTIONS = {recognizeSelfClosing: true};
+const HTML_PARSER_OPTIONS = {
+  // The tokenizer would look for entities one character at a time.
+  decodeEntities: false,
+  // XHTML files and Evernote close elements such as <title/> in the start tag.
+  recognizeSelfClosing: true,
+};
 
 /**
  * Reads any HTML into a flat array of paragraphs (see paragraph.js). It builds
@@ -53,8 +59,9 @@ export class ParagraphParser {
     this.pendingText += text;
   }
 
-  onopentag(name, attributes) {
+  onopentag(name, rawAttributes) {
     this.flushText();
+    const attributes = mapValues(rawAttributes, decodeHTMLAttribute);
     const classNames = attributes.class?.toLowerCase().match(/\S+/g) ?? [];
     const style = this.styleSheet.getStyle(name, classNames, attributes.style);
     const element = {name, attributes, classNames, style};
@@ -156,12 +163,13 @@ export class ParagraphParser {
     }
   }
 
-  /** htmlparser2 splits text at entities and chunks, so text waits for a tag. */
+  /** htmlparser2 splits text at comments and chunks, so text waits for a tag. */
   flushText() {
     const {context} = this;
-    const text = this.ignoredPrefix
-      ? this.pendingText.replace(this.ignoredPrefix, '')
-      : this.pendingText;
+    const text = decodeHTML(this.pendingText).replace(
+      this.ignoredPrefix ?? '',
+      '',
+    );
     this.pendingText = '';
     this.ignoredPrefix = null;
 

@@ -6,6 +6,7 @@ import mammoth from 'mammoth';
 import {decodeUtf8, encodeUtf8} from '../../../utils/bytes';
 import {simplifyXml} from './simplify_xml';
 import {splitDocumentXml} from './split_document_xml';
+import {TextTable} from './text_table';
 
 const MIN_CHUNK_LENGTH = 128 * 1024;
 
@@ -48,11 +49,11 @@ function createSharedEntries(parts, archivePaths) {
   };
 }
 
-function createNoteEntries({footnotes, endnotes}) {
+function createNoteEntries({footnotes, endnotes}, textTable) {
   return {
-    'word/footnotes.xml': simplifyXml(footnotes.xml),
+    'word/footnotes.xml': simplifyXml(footnotes.xml, textTable),
     'word/_rels/footnotes.xml.rels': footnotes.relationshipsXml,
-    'word/endnotes.xml': simplifyXml(endnotes.xml),
+    'word/endnotes.xml': simplifyXml(endnotes.xml, textTable),
     'word/_rels/endnotes.xml.rels': endnotes.relationshipsXml,
   };
 }
@@ -66,7 +67,7 @@ export async function readImagePath(image) {
   }
 }
 
-/** Returns the top-level blocks and the notes of mammoth's document model. */
+/** Returns the top-level blocks and the notes of mammoth's model, and their text. */
 export async function readDocument(parts, archivePaths, reportProgress) {
   const sharedEntries = createSharedEntries(parts, archivePaths);
   const sharedLength = sumBy(Object.values(sharedEntries), 'length');
@@ -75,18 +76,20 @@ export async function readDocument(parts, archivePaths, reportProgress) {
     Math.max(MIN_CHUNK_LENGTH, CHUNK_TO_SHARED_RATIO * sharedLength),
   );
 
+  const textTable = new TextTable();
   const models = [];
   for (const chunkXml of chunks) {
     await reportProgress(models.length / chunks.length);
     const model = await readDocumentModel({
       ...sharedEntries,
-      ...(models.length === 0 && createNoteEntries(parts)),
-      'word/document.xml': simplifyXml(chunkXml),
+      ...(models.length === 0 && createNoteEntries(parts, textTable)),
+      'word/document.xml': simplifyXml(chunkXml, textTable),
     });
     models.push(model);
   }
   return {
     blocks: models.flatMap(model => model.children),
     notes: models[0].notes,
+    textTable,
   };
 }

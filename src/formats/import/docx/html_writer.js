@@ -64,9 +64,10 @@ export class HtmlWriter {
   noteNumbers = new Map();
   headingCounts = new Map();
 
-  constructor({getStyle, notes}) {
+  constructor({getStyle, notes, textTable}) {
     this.getStyle = getStyle;
     this.notes = notes;
+    this.textTable = textTable;
   }
 
   /** Notes precede the next heading, so that they stay on the page that cites them. */
@@ -102,7 +103,7 @@ export class HtmlWriter {
   writeElement(element, paragraphStyle) {
     switch (element.type) {
       case 'text':
-        return escape(element.value);
+        return this.textTable.getHtml(element.value);
       case 'run':
         return this.writeRun(element, paragraphStyle);
       case 'paragraph':

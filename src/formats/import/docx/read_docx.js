@@ -8,8 +8,8 @@ import {HtmlWriter} from './html_writer';
 import {readParts} from './read_parts';
 import {createStyleResolver} from './styles';
 
-async function writeHtml({blocks, notes}, getStyle, reportProgress) {
-  const writer = new HtmlWriter({getStyle, notes});
+async function writeHtml({blocks, notes, textTable}, getStyle, reportProgress) {
+  const writer = new HtmlWriter({getStyle, notes, textTable});
   const isQuoted = block => getStyle(block.styleId).role === 'quote';
   let html = '';
   for (const section of groupAdjacent(blocks, isQuoted)) {

@@ -15,6 +15,16 @@ const IGNORED_TAG = new RegExp(
   'g',
 );
 
+/** Markup that a body cannot hold. It is most of a file, and of mammoth's time. */
+const UNUSED_ELEMENT =
+  /<w:(?:bCs|bookmarkEnd|bookmarkStart|color|iCs|ind|kern|lang|noProof|proofErr|rFonts|rtl|shd|spacing|sz|szCs)\b[^<>]*\/>/g;
+const TAG_WITH_UNUSED_ATTRIBUTES =
+  /(<w:[pr])(?: (?:w:rsid\w+|w14:\w+Id)="\w*")+/g;
+
+/** Word starts a new run for each editing session and spelling error. */
+const ADJACENT_EQUAL_RUNS =
+  /(<w:r>(?:<w:rPr>(?:<[^<>]*\/>)*<\/w:rPr>)?<w:t>)((?:[^<]*<\/w:t><\/w:r>\1)+)/g;
+
 const TEXT_BOX_TOKEN =
   /<w:txbxContent(?: [^<>]*[^/<>])?>([^]*?)(?:<\/w:txbxContent>|$)|<mc:Fallback\b|<\/?mc:AlternateContent\b|<\/w:p>/g;
 
@@ -45,10 +55,24 @@ function hoistTextBoxes(xml) {
   });
 }
 
-/** Rewrites the WordprocessingML whose text mammoth would drop or join. */
-export function simplifyXml(xml) {
-  return hoistTextBoxes(xml).replace(
-    IGNORED_TAG,
-    (tag, prefix, name) => prefix + EQUIVALENT_TAG_NAMES[name],
+function mergeEqualRuns(xml) {
+  return xml.replace(
+    ADJACENT_EQUAL_RUNS,
+    (runs, startTags, content) => startTags + content.replace(/<[^>]*>/g, ''),
   );
+}
+
+/**
+ * Prepares WordprocessingML for mammoth: rewrites what it would drop or join,
+ * removes unused markup, and moves the text to textTable.
+ */
+export function simplifyXml(xml, textTable) {
+  const simplifiedXml = hoistTextBoxes(textTable.extractTexts(xml))
+    .replace(UNUSED_ELEMENT, '')
+    .replace(TAG_WITH_UNUSED_ATTRIBUTES, '$1')
+    .replace(
+      IGNORED_TAG,
+      (tag, prefix, name) => prefix + EQUIVALENT_TAG_NAMES[name],
+    );
+  return mergeEqualRuns(simplifiedXml);
 }

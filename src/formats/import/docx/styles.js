@@ -1,6 +1,7 @@
+import isUndefined from 'lodash/isUndefined';
 import memoize from 'lodash/memoize';
 import omitBy from 'lodash/omitBy';
-import isUndefined from 'lodash/isUndefined';
+import unescape from 'lodash/unescape';
 import {findChild, parseElements} from './xml_elements';
 
 /** Style names that Word, LibreOffice, pandoc and Quirelet use for each role. */
@@ -13,7 +14,7 @@ const ROLE_PATTERNS = {
 
 const OUTLINE_LEVEL_COUNT = 9;
 const TITLE_LEVEL = 1;
-const LATENT_STYLES = /<w:lsdException [^<>]*\/>/g;
+const STYLE_ID = /w:styleId="([^"]*)"/;
 
 const getValue = (element, tagName) =>
   findChild(element, tagName)?.attribs['w:val'];
@@ -69,13 +70,14 @@ function getOwnProperties(styleId, element) {
  * mammoth reads only style names, so it misses italics set by Emphasis.
  */
 export function createStyleResolver(stylesXml) {
-  // Word lists hundreds of unused styles, which take long to parse.
-  const elements = parseElements(
-    stylesXml.replace(LATENT_STYLES, ''),
-    'w:style',
+  // Most styles are unused, so each is parsed on first use.
+  const xmlById = new Map(
+    stylesXml
+      .split('<w:style ')
+      .map(xml => [unescape(xml.match(STYLE_ID)?.[1]), `<w:style ${xml}`]),
   );
-  const elementsById = new Map(
-    elements.map(element => [element.attribs['w:styleId'], element]),
+  const getElement = memoize(
+    id => parseElements(xmlById.get(id) ?? '', 'w:style')[0],
   );
 
   return memoize(styleId => {
@@ -84,13 +86,13 @@ export function createStyleResolver(stylesXml) {
     let id = styleId;
     while (id && !visitedIds.has(id)) {
       visitedIds.add(id);
-      const properties = getOwnProperties(id, elementsById.get(id));
+      const properties = getOwnProperties(id, getElement(id));
       // Subtitle and Author are often based on Title, but are no titles.
       if (id !== styleId && properties.headingLevel === TITLE_LEVEL) {
         properties.headingLevel = null;
       }
       style = {...properties, ...style};
-      id = getValue(elementsById.get(id), 'w:basedOn');
+      id = getValue(getElement(id), 'w:basedOn');
     }
     return style;
   });
