@@ -29,6 +29,28 @@ const releaseZone = {
   message: 'The release must work without development files.',
 };
 
+/** Browsers and Node have these, so only a phone would reveal their absence. */
+const GLOBALS_MISSING_IN_HERMES = [
+  'Buffer',
+  'crypto',
+  'document',
+  'structuredClone',
+];
+
+const PROPERTIES_MISSING_IN_HERMES = [
+  {property: 'toSorted'},
+  {object: 'Map', property: 'groupBy'},
+  {object: 'Object', property: 'groupBy'},
+  {object: 'RegExp', property: 'escape'},
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ].map(property => ({object: 'Intl', property})),
+];
+
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
@@ -58,6 +80,14 @@ module.exports = {
     {
       files: ['src/**'],
       rules: {'no-console': 'error'},
+    },
+    {
+      files: ['src/**'],
+      excludedFiles: ['src/editor/webview/**'],
+      rules: {
+        'no-restricted-globals': ['error', ...GLOBALS_MISSING_IN_HERMES],
+        'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
+      },
     },
     {
       files: ['src/screens/**', 'src/components/**'],

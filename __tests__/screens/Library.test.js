@@ -54,6 +54,15 @@ it('shows Untitled, the preview and the updated time on a card', async () => {
   );
 });
 
+it("shows a book's chapter and word counts on its card", async () => {
+  const {libraryStore, services} = await createTestStore();
+  await addOutline(libraryStore, {One: ['a b'], Two: ['c']});
+
+  await renderApp({services});
+
+  expect(screen.getByText('2 chapters, 3 words')).toBeOnTheScreen();
+});
+
 it('remembers the sort order across a restart', async () => {
   const {services} = await renderNotes([
     {title: 'Apple', updatedAt: 1},

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import sumBy from 'lodash/sumBy';
 import PinIcon from 'lucide-react-native/icons/pin';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
@@ -12,10 +13,10 @@ import {useStores} from '../store_context';
 import {useFocusedValue} from '../use_focused_value';
 import {RecordCard} from './record_card';
 
-function describeBook(t, {sections, wordCount}) {
+function describeBook(t, sections) {
   return [
     t('common.counts.chapter', {count: sections.length}),
-    t('common.counts.word', {count: wordCount}),
+    t('common.counts.word', {count: sumBy(sections, 'wordCount')}),
   ].join(t('common.listSeparator'));
 }
 
@@ -25,11 +26,11 @@ export const ItemCell = observer(function ItemCell({item, currentTime}) {
   const navigation = useNavigation();
   const {bookStore, libraryListStore, libraryStore} = useStores();
   const actions = useItemActions(item);
-  const outline = useFocusedValue(
-    () => item.kind === 'book' && bookStore.getOutline(item.id),
+  const sections = useFocusedValue(
+    () => item.kind === 'book' && bookStore.getSections(item.id),
   );
 
-  const summary = outline ? describeBook(t, outline) : item.previewText;
+  const summary = sections ? describeBook(t, sections) : item.previewText;
   const title = getDisplayTitle(t, item);
   const showsFolder = libraryListStore.currentFolderId === null;
   const details = [

@@ -1,9 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import FolderIcon from 'lucide-react-native/icons/folder';
 import LibraryBigIcon from 'lucide-react-native/icons/library-big';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {SCREEN_PADDING} from '../../theme/tokens';
 import {listDescendants} from '../../utils/folder_tree';
 import {CheckmarkCell} from '../cells/checkmark_cell';
@@ -11,10 +10,9 @@ import {ErrorText} from '../controls/error_text';
 import {getDisplayTitle} from '../record_display';
 import {useServices, useStores} from '../store_context';
 import {Sheet} from './sheet';
+import {SheetList} from './sheet_list';
 import {useSheetSubmit} from './use_sheet_submit';
 
-const ROW_HEIGHT = 48;
-const MAX_VISIBLE_ROW_COUNT = 9.5;
 const INDENT_WIDTH = 16;
 const TOP_LEVEL_ROW = {folder: null, depth: -1};
 
@@ -25,7 +23,6 @@ export const MoveSheet = observer(function MoveSheet({
   const {t} = useTranslation();
   const {libraryStore, sidebarStore} = useStores();
   const {toast} = useServices();
-  const {fontScale} = useWindowDimensions();
   const isFolder = collectionName === 'folders';
   const currentFolderId = isFolder ? record.parentId : record.folderId;
   const getName = folder => folder?.name ?? t('library.topLevel');
@@ -42,10 +39,6 @@ export const MoveSheet = observer(function MoveSheet({
     TOP_LEVEL_ROW,
     ...listDescendants(sidebarStore.sortedFoldersByParentId, null),
   ];
-  const visibleRowCount = Math.min(
-    rows.length * Math.max(fontScale, 1),
-    MAX_VISIBLE_ROW_COUNT,
-  );
 
   const renderRow = ({item: {folder, depth}}) => (
     <CheckmarkCell
@@ -65,19 +58,16 @@ export const MoveSheet = observer(function MoveSheet({
       isScrollable={false}
       title={t('library.moveTitle', {title: getDisplayTitle(t, record)})}>
       <ErrorText message={errorMessage} style={styles.error} />
-      <View style={[styles.list, {height: visibleRowCount * ROW_HEIGHT}]}>
-        <FlashList
-          data={rows}
-          keyExtractor={({folder}) => folder?.id ?? ''}
-          renderItem={renderRow}
-        />
-      </View>
+      <SheetList
+        data={rows}
+        keyExtractor={({folder}) => folder?.id ?? ''}
+        renderItem={renderRow}
+      />
     </Sheet>
   );
 });
 
 const styles = StyleSheet.create({
   error: {paddingBottom: 8, paddingHorizontal: SCREEN_PADDING},
-  list: {flexShrink: 1, marginBottom: 12},
   row: {paddingEnd: SCREEN_PADDING},
 });
