@@ -128,7 +128,9 @@ export const HistoryStore = types
       },
 
       async loadVersions(documentId) {
-        const {libraryStore} = getRoot(self);
+        const {editorStore, libraryStore} = getRoot(self);
+        // A pending edit may add a version. The editor reports a failed save.
+        await editorStore.savePendingEdits().catch(noop);
         // The first commit reads the versions, even if it changes nothing.
         await libraryStore.commit(noop);
         if (!libraryStore.hasReadableVersions(documentId)) {

@@ -17,6 +17,7 @@ export function FontCategoryFilter({selectedCategory, onChange}) {
     <ScrollView
       horizontal
       role="radiogroup"
+      aria-label={t('settings.fonts.category')}
       contentContainerStyle={styles.row}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}>

@@ -35,7 +35,7 @@ export const FontCell = observer(function FontCell({metadata}) {
   }
 
   return (
-    <View style={[columnStyle, styles.row]}>
+    <View testID="font-cell" style={[columnStyle, styles.row]}>
       <CheckmarkCell
         label={isSystemFont ? t('settings.fonts.system') : family}
         detail={!isSystemFont && describeFamily()}
