@@ -1,0 +1,97 @@
+import ArchiveIcon from 'lucide-react-native/icons/archive';
+import {observer} from 'mobx-react';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BackupTooLargeError} from '../../formats/backup/backup_errors';
+import {AppText} from '../controls/app_text';
+import {Button} from '../controls/button';
+import {JobProgress} from '../controls/job_progress';
+import {useStores} from '../store_context';
+import {BackupSection} from './backup_section';
+import {CreatedBackup} from './created_backup';
+import {ErrorPanel} from './error_panel';
+import {useInlineError} from './use_inline_error';
+import {useScopeDialog} from './use_scope_dialog';
+
+export const CreateBackupSection = observer(function CreateBackupSection({
+  title,
+  description,
+  status,
+}) {
+  const {t} = useTranslation();
+  const {backupStore, services} = useStores();
+  const {error, runAction} = useInlineError();
+  const chooseScope = useScopeDialog();
+  const [backup, setBackup] = useState(null);
+  const [deliveredBackup, setDeliveredBackup] = useState(null);
+
+  /** Resolves to null if scope is too large and the user declines a smaller one. */
+  async function createFittingBackup(scope) {
+    try {
+      const recoveredTitle = t('backup.restore.recoveredTitle');
+      return await backupStore.createBackup({scope, recoveredTitle});
+    } catch (backupError) {
+      const smallerScopes =
+        backupError instanceof BackupTooLargeError
+          ? await backupStore.listSmallerScopes(scope)
+          : [];
+      if (smallerScopes.length === 0) {
+        throw backupError;
+      }
+      const smallerScope = await chooseScope(smallerScopes);
+      return smallerScope && createFittingBackup(smallerScope);
+    }
+  }
+
+  async function shareBackup(createdBackup) {
+    if (await backupStore.shareBackup(createdBackup)) {
+      setDeliveredBackup(createdBackup);
+    }
+  }
+
+  async function saveBackup() {
+    if (await backupStore.saveBackup(backup)) {
+      setDeliveredBackup(backup);
+      services.toast.showToast(t('backup.create.saved'));
+    }
+  }
+
+  async function createAndShareBackup() {
+    setBackup(null);
+    const createdBackup = await createFittingBackup('complete');
+    if (createdBackup) {
+      setBackup(createdBackup);
+      await shareBackup(createdBackup);
+    }
+  }
+
+  return (
+    <BackupSection icon={ArchiveIcon} title={title}>
+      <AppText variant="detail" color="secondaryText">
+        {description}
+      </AppText>
+      {status && <AppText variant="label">{status}</AppText>}
+      {error && <ErrorPanel error={error} />}
+      {backup && (
+        <CreatedBackup
+          backup={backup}
+          isDelivered={backup === deliveredBackup}
+          onSave={() => runAction(saveBackup)}
+          onShare={() => runAction(() => shareBackup(backup))}
+        />
+      )}
+      {backupStore.backupJob.isRunning ? (
+        <JobProgress
+          job={backupStore.backupJob}
+          label={t('backup.create.progress')}
+        />
+      ) : (
+        <Button
+          label={t('backup.create.action')}
+          disabled={backupStore.isBusy}
+          onPress={() => runAction(createAndShareBackup)}
+        />
+      )}
+    </BackupSection>
+  );
+});
