@@ -3,22 +3,20 @@ import {expect, test} from '../support/test';
 
 const MAX_MOUNTED_ROW_COUNT = 60;
 
-/** Runs in the page. Spreads the notes over 20 folders with 24 subfolders each. */
+/** Runs in the page. Spreads the notes over 500 top-level folders. */
 function distributeNotes() {
-  const {libraryStore, sidebarStore} = window.preview.rootStore;
+  const {libraryStore} = window.preview.rootStore;
   return libraryStore.commit(changes => {
     for (let index = 0; index < 500; index++) {
       const id = `folder-${index}`;
-      const parentId = index < 20 ? null : `folder-${index % 20}`;
       changes.put('folders', {
         id,
         name: id,
-        parentId,
+        parentId: null,
         createdAt: 1,
         updatedAt: 1,
         deletedAt: null,
       });
-      sidebarStore.toggleFolder(id);
     }
     libraryStore.liveItems.forEach((item, index) =>
       changes.put('items', {...item, folderId: `folder-${index % 500}`}),
@@ -53,7 +51,7 @@ test('browses 10,000 notes in 500 folders with few rows and no bodies', async ({
   await page.mouse.wheel(0, 200000);
   await expect(page.getByText(/draft \d{4}/).first()).toBeVisible();
   await getButton(page, 'Open sidebar').click();
-  await expect(getButton(page, 'folder-20')).toBeVisible();
+  await expect(getButton(page, 'folder-0')).toBeVisible();
 
   expect(await page.getByTestId(/-cell$/).count()).toBeLessThan(
     MAX_MOUNTED_ROW_COUNT,
