@@ -4,28 +4,28 @@ import {EditorSession, PHONE_VIEWPORT} from './editor_session';
 import {startWebKitDriver} from './webkit_driver';
 
 /** The tests of one worker share a window, and each gets a new document in it. */
-function createEditorTest(provideDriver) {
+function createEditorTest(driverFixture) {
   return baseTest.extend({
-    driver: [provideDriver, {scope: 'worker'}],
-    async editor({driver}, use) {
+    driver: [driverFixture, {scope: 'worker'}],
+    async editor({driver}, provide) {
       const editor = new EditorSession(driver);
-      await driver.setViewportSize(PHONE_VIEWPORT);
       await editor.openPage();
-      await use(editor);
+      await driver.setViewportSize(PHONE_VIEWPORT);
+      await provide(editor);
       await editor.sendCommands();
     },
   });
 }
 
-export const chromiumTest = createEditorTest(async ({browser}, use) => {
+export const chromiumTest = createEditorTest(async ({browser}, provide) => {
   const page = await browser.newPage();
-  await use(createChromiumDriver(page));
+  await provide(createChromiumDriver(page));
   await page.close();
 });
 
 // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
-export const webKitTest = createEditorTest(async ({}, use) => {
+export const webKitTest = createEditorTest(async ({}, provide) => {
   const driver = await startWebKitDriver();
-  await use(driver);
+  await provide(driver);
   await driver.close();
 });

@@ -90,6 +90,10 @@ export async function startWebKitDriver() {
         width,
         height: height + outer.height - innerHeight,
       });
+      // The browser's toolbar keeps its window wider than a phone.
+      await evaluate(pageWidth => {
+        document.documentElement.style.width = `${pageWidth}px`;
+      }, width);
     },
     takeScreenshot: () => sendRequest('GET', `${sessionUrl}/screenshot`),
     close: () => sendRequest('DELETE', sessionUrl).finally(server.stop),

@@ -3,6 +3,7 @@ import {MIN_IMAGE_WIDTH} from '../protocol';
 import {getMediaId, getSelectedImageRun, scaleToWidth} from './model/images';
 import {state} from './state';
 import {getImageElement} from './view/dom_selection';
+import {alignImagesToLines} from './view/images';
 import {getViews} from './view/paragraph_views';
 
 /** Returns the width available to the paragraph at the selection. */
@@ -49,5 +50,6 @@ export function previewImageWidth(width) {
     getImageElement(
       state.selection.start,
     ).style.width = `${dimensions.width}px`;
+    alignImagesToLines();
   }
 }

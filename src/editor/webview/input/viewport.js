@@ -5,9 +5,16 @@ import {isCaret} from '../model/selection';
 import {reportGeometry} from '../report_state';
 import {state} from '../state';
 import {content, isContentFocused, scroller} from '../view/elements';
+import {alignImagesToLines} from '../view/images';
+
+function handleImageLoad() {
+  alignImagesToLines();
+  reportGeometry();
+}
 
 /** The keyboard shrinks the WebView after the tap that placed the caret. */
 function handleResize() {
+  alignImagesToLines();
   if (isContentFocused() && isCaret(state.selection) && !state.areViewsStale) {
     revealSelection();
   }
@@ -17,7 +24,7 @@ function handleResize() {
 export function listenForViewportChanges() {
   scroller.addEventListener('scroll', reportGeometry, {passive: true});
   window.addEventListener('resize', handleResize);
-  content.addEventListener('load', reportGeometry, true);
+  content.addEventListener('load', handleImageLoad, true);
 }
 
 export function listenForFocusChanges() {

@@ -26,7 +26,7 @@ body {
 }
 
 #editor {
-  --margin: max(var(--column-padding), (100vw - var(--max-column-width)) / 2);
+  --margin: max(var(--column-padding), (100% - var(--max-column-width)) / 2);
   --gap: 0.6em;
   --indent: 1.7em;
   --rules: none;

@@ -6,28 +6,20 @@ import {content, scroller} from './elements';
 const urlsByMediaId = new Map();
 let missingMediaIds = [];
 
-/** Pads an image to a whole number of lines, for ruled paper. */
-function alignImageToLines(element, height) {
-  const linePixels = parseFloat(scroller.style.getPropertyValue('--line'));
-  const remainder = Math.ceil(height / linePixels) * linePixels - height;
-  element.style.setProperty('--line-remainder', `${remainder}px`);
-}
-
-const sizeObserver = new ResizeObserver(entries => {
-  for (const {target, contentRect} of entries) {
-    if (target.isConnected) {
-      alignImageToLines(target, contentRect.height);
-    } else {
-      sizeObserver.unobserve(target);
-    }
-  }
-});
-
+/** Pads each image to a whole number of ruled lines. Call when a size may change. */
 export function alignImagesToLines() {
-  sizeObserver.disconnect();
-  content
-    .querySelectorAll('img')
-    .forEach(element => sizeObserver.observe(element));
+  if (!scroller.hasAttribute('data-ruled')) {
+    return;
+  }
+  const linePixels = parseFloat(scroller.style.getPropertyValue('--line'));
+  const elements = Array.from(content.querySelectorAll('img'));
+  const heights = elements.map(
+    element => element.getBoundingClientRect().height,
+  );
+  heights.forEach((height, index) => {
+    const remainder = Math.ceil(height / linePixels) * linePixels - height;
+    elements[index].style.setProperty('--line-remainder', `${remainder}px`);
+  });
 }
 
 /** Moves the `media:ID` of an inert img to data-src and shows its data. */
@@ -45,7 +37,6 @@ export function prepareImage(element) {
   } else if (urlsByMediaId.get(mediaId)) {
     element.src = urlsByMediaId.get(mediaId);
   }
-  sizeObserver.observe(element);
 }
 
 /** Returns the ids of the images first shown since the last call. */

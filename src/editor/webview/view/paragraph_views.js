@@ -2,6 +2,7 @@ import chunk from 'lodash/chunk';
 import {replaceRange} from '../model/splice';
 import {decorateViews} from './decorate_views';
 import {content} from './elements';
+import {alignImagesToLines} from './images';
 import {renderParagraph} from './render_paragraph';
 
 /** Paragraphs per section, the unit that is skipped while it is off screen. */
@@ -60,6 +61,7 @@ export function renderBody(paragraphs) {
   views = paragraphs.map(createView);
   decorateViews(views);
   content.replaceChildren(createSections(views.map(view => view.element)));
+  alignImagesToLines();
 }
 
 /** Paragraphs that the edit leaves as they are keep their elements. */
@@ -84,4 +86,5 @@ export function renderEdit({index, deleteCount, paragraphs}) {
   }
   views = replaceRange(views, index, deleteCount, newViews);
   decorateViews(views);
+  alignImagesToLines();
 }

@@ -1,0 +1,212 @@
+import {expect} from '@playwright/test';
+import {EditorEvent} from '../../src/editor/protocol';
+import {chromiumTest} from './support/editor_tests';
+import {
+  pressKey,
+  SELECT_ALL,
+  toggleFormat,
+  typeText,
+  UNDO,
+} from './support/steps';
+
+/** The keyCode that an on-screen keyboard reports for every key. */
+const IME_KEY_CODE = 229;
+
+/** `ime` drives the input method interface that Android's keyboards use. */
+const test = chromiumTest.extend({
+  async ime({driver}, provide) {
+    const session = await driver.page.context().newCDPSession(driver.page);
+    async function sendInput(method, parameters) {
+      const key = {key: 'Unidentified', windowsVirtualKeyCode: IME_KEY_CODE};
+      await session.send('Input.dispatchKeyEvent', {
+        type: 'rawKeyDown',
+        ...key,
+      });
+      await session.send(method, parameters);
+      await session.send('Input.dispatchKeyEvent', {type: 'keyUp', ...key});
+    }
+    await provide({
+      composeText: (text, replacedRange) =>
+        sendInput('Input.imeSetComposition', {
+          text,
+          selectionStart: text.length,
+          selectionEnd: text.length,
+          ...replacedRange,
+        }),
+      commitText: text => sendInput('Input.insertText', {text}),
+    });
+    await session.detach();
+  },
+});
+
+for (const [name, html] of [
+  ['body', '<p><br /></p>'],
+  ['task', '<ul><li data-checked="false"><br /></li></ul>'],
+]) {
+  test(`composing in an empty ${name} keeps no Latin letter`, async ({
+    editor,
+    ime,
+  }) => {
+    await editor.editBody(html);
+
+    await ime.composeText('t');
+    await ime.composeText('た');
+    await ime.commitText('た');
+
+    expect(await editor.getHtml()).toBe(html.replace('<br />', 'た'));
+  });
+}
+
+test('text is posted while it is being composed', async ({editor, ime}) => {
+  await editor.editBody('<p>one </p>');
+
+  await ime.composeText('tw');
+
+  expect(await editor.getHtml()).toBe('<p>one tw</p>');
+});
+
+test('a cancelled composition leaves its item in place', async ({
+  editor,
+  ime,
+}) => {
+  await editor.editBody('<ol><li><br /></li></ol>');
+
+  await ime.composeText('a');
+  await ime.composeText('');
+  await ime.commitText('b');
+
+  expect(await editor.getHtml()).toBe('<ol><li>b</li></ol>');
+});
+
+test('a word that is composed again is replaced', async ({editor, ime}) => {
+  await editor.editBody('<p>in teh</p>');
+
+  await ime.composeText('teh', {replacementStart: 3, replacementEnd: 6});
+  await ime.commitText('the ');
+
+  expect(await editor.getHtml()).toBe('<p>in the </p>');
+});
+
+test('undo during a composition removes all of it', async ({editor, ime}) => {
+  await editor.editBody('<p>one</p>');
+  await ime.composeText('ni');
+  await ime.composeText('你');
+
+  await editor.runSteps(UNDO);
+
+  expect(await editor.getHtml()).toBe('<p>one</p>');
+});
+
+test('a toolbar action commits the composition and keeps the focus', async ({
+  editor,
+  ime,
+}) => {
+  await editor.editBody('');
+  await ime.composeText('milk');
+
+  await editor.runSteps(toggleFormat('bulletList'));
+  await ime.commitText('!');
+
+  expect(await editor.getHtml()).toBe('<ul><li>milk!</li></ul>');
+  expect(await editor.getEvents(EditorEvent.FOCUS_CHANGED)).toMatchObject([
+    {isFocused: true},
+  ]);
+});
+
+for (const [format, tag] of Object.entries({
+  bold: 'b',
+  italic: 'i',
+  underline: 'u',
+  strikethrough: 's',
+  subscript: 'sub',
+  superscript: 'sup',
+})) {
+  test(`${format} turns on and off for composed text`, async ({
+    editor,
+    ime,
+  }) => {
+    await editor.editBody('<p>a</p>');
+
+    await editor.runSteps(toggleFormat(format));
+    await ime.composeText('o');
+    await ime.composeText('on');
+    await editor.runSteps(toggleFormat(format));
+    await ime.composeText('o');
+    await ime.commitText('off');
+
+    expect(await editor.getHtml()).toBe(`<p>a<${tag}>on</${tag}>off</p>`);
+  });
+}
+
+test('superscript replaces subscript for composed text', async ({
+  editor,
+  ime,
+}) => {
+  await editor.editBody('<p>x<sub>1</sub></p>');
+
+  await editor.runSteps(toggleFormat('superscript'));
+  await ime.composeText('2');
+  await ime.commitText('23');
+
+  expect(await editor.getHtml()).toBe('<p>x<sub>1</sub><sup>23</sup></p>');
+});
+
+test('composing replaces a selection across paragraphs', async ({
+  editor,
+  ime,
+}) => {
+  await editor.editBody('<ul><li>one</li></ul><p>two</p>');
+  await editor.runSteps(SELECT_ALL);
+
+  await ime.composeText('t');
+  await ime.commitText('た');
+
+  expect(await editor.getHtml()).toBe('<p>た</p>');
+});
+
+test('Enter during a composition keeps the word', async ({editor, ime}) => {
+  await editor.editBody('<ul><li><br /></li></ul>');
+  await ime.composeText('one');
+
+  await editor.runSteps(typeText('\ntwo'));
+
+  expect(await editor.getHtml()).toBe('<ul><li>one</li><li>two</li></ul>');
+});
+
+test('a word committed together with a newline starts a paragraph', async ({
+  editor,
+  ime,
+}) => {
+  await editor.editBody('<ul><li><br /></li></ul>');
+
+  await ime.composeText('one');
+  await ime.commitText('one\n');
+  await ime.commitText('two');
+
+  expect(await editor.getHtml()).toBe('<ul><li>one</li><li>two</li></ul>');
+});
+
+test("lines from the keyboard's clipboard become paragraphs", async ({
+  editor,
+  ime,
+}) => {
+  await editor.editBody('<p>a</p>');
+
+  await ime.commitText('b\r\nc');
+
+  expect(await editor.getHtml()).toBe('<p>ab</p><p>c</p>');
+});
+
+test('deleting a selected paragraph break acts as Backspace', async ({
+  editor,
+}) => {
+  await editor.editBody('<p>one</p><ul><li>two</li></ul>');
+
+  await editor.runSteps(
+    pressKey('Home'),
+    pressKey('Shift+ArrowLeft'),
+    pressKey('Backspace'),
+  );
+
+  expect(await editor.getHtml()).toBe('<p>one</p><p>two</p>');
+});

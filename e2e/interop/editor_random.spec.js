@@ -1,0 +1,13 @@
+import range from 'lodash/range';
+import {chromiumTest, webKitTest} from '../editor/support/editor_tests';
+import {checkRandomEditing} from '../editor/support/random_editing';
+
+const SEQUENCE_COUNT = Number(process.env.EDITING_SEQUENCE_COUNT ?? 200);
+const TESTS_BY_ENGINE = {Chromium: chromiumTest, WebKit: webKitTest};
+
+for (const [engine, test] of Object.entries(TESTS_BY_ENGINE)) {
+  for (const seed of range(SEQUENCE_COUNT)) {
+    test(`random editing in ${engine} with seed ${seed}`, ({editor}) =>
+      checkRandomEditing(editor, seed));
+  }
+}
