@@ -2,9 +2,9 @@ import throttle from 'lodash/throttle';
 import {getRoot, types} from 'mobx-state-tree';
 import {createTaskQueue} from '../utils/task_queue';
 import {createBodyIndex} from './search/body_index';
+import {createMatcher} from './search/create_matcher';
 import {createSnippet} from './search/create_snippet';
 import {listEntries} from './search/list_entries';
-import {matchEntries} from './search/match_entries';
 import {parseQuery} from './search/parse_query';
 
 /** Each publication runs the query again, which takes time from indexing. */
@@ -31,6 +31,10 @@ export const SearchStore = types
       return listEntries(getRoot(self));
     },
 
+    get matchEntries() {
+      return createMatcher(self.entries, self.indexState.bodyIndex);
+    },
+
     get parsedQuery() {
       return parseQuery(self.query);
     },
@@ -41,11 +45,7 @@ export const SearchStore = types
 
     /** The matching entries among the bodies indexed so far. */
     get results() {
-      return matchEntries(
-        self.entries,
-        self.indexState.bodyIndex,
-        self.parsedQuery,
-      );
+      return self.matchEntries(self.parsedQuery);
     },
 
     /** The notes and pages of which only the title and attachments were searched. */

@@ -1,12 +1,15 @@
 import {getPlainText} from '../../formats/html/plain_text';
+import {indexById} from '../../utils/record_index';
 import {foldText} from '../../utils/text_search';
 import {createTimeSlicer} from '../../utils/time_slice';
+import {createSignatureIndex} from './signature_index';
 
 const MAX_BATCH_RECORD_COUNT = 200;
 const MAX_BATCH_CHARACTER_COUNT = 500000;
 
 const EMPTY_BODY = {
   bodyId: null,
+  textId: 0,
   text: '',
   foldedText: '',
   isUnreadable: false,
@@ -35,8 +38,10 @@ function splitIntoBatches(records) {
  */
 export function createBodyIndex(readBodies) {
   const bodiesByRecordId = new Map();
+  const signatureIndex = createSignatureIndex();
+  let lastTextId = EMPTY_BODY.textId;
 
-  /** Returns {bodyId, text, foldedText, isUnreadable}, empty if record is not indexed. */
+  /** Returns EMPTY_BODY if record is not indexed. */
   function getBody(record) {
     return bodiesByRecordId.get(record.id) ?? EMPTY_BODY;
   }
@@ -67,21 +72,25 @@ export function createBodyIndex(readBodies) {
     }
   }
 
-  function putBody({id, bodyId}, html) {
+  function putBody(record, html) {
     const text = getPlainText(html ?? '');
-    bodiesByRecordId.set(id, {
-      bodyId,
+    const foldedText = foldText(text);
+    const textId = getBody(record).textId || ++lastTextId;
+    signatureIndex.addText(textId, foldedText);
+    bodiesByRecordId.set(record.id, {
+      bodyId: record.bodyId,
+      textId,
       text,
-      foldedText: foldText(text),
+      foldedText,
       isUnreadable: html === null,
     });
   }
 
   function retainBodies(records) {
-    const retainedIds = new Set(records.map(record => record.id));
-    for (const id of bodiesByRecordId.keys()) {
-      if (!retainedIds.has(id)) {
-        bodiesByRecordId.delete(id);
+    const recordsById = indexById(records);
+    for (const recordId of bodiesByRecordId.keys()) {
+      if (!recordsById.has(recordId)) {
+        bodiesByRecordId.delete(recordId);
       }
     }
   }
@@ -108,5 +117,10 @@ export function createBodyIndex(readBodies) {
     }
   }
 
-  return {getBody, isUnreadable, updateBodies};
+  return {
+    getBody,
+    isUnreadable,
+    flagCandidates: signatureIndex.flagCandidates,
+    updateBodies,
+  };
 }
