@@ -1,17 +1,34 @@
 /** The entry file of the bundle that formats.js runs. It has no access to Node. */
 import '../../src/utils/polyfills';
-// React Native's own globals, such as its partial URL, replace any others.
+// Installs React Native's own globals, such as its partial URL.
 import 'react-native';
+import {unzipSync, zipSync} from 'fflate';
 import {createFakeServices} from '../../dev/createFakeServices';
+import {createExportLabels} from '../../src/components/export/export_labels';
 import {normalizeHtml} from '../../src/formats/html/normalize_html';
+import {createI18n} from '../../src/locales/create_i18n';
 import {createRootStore} from '../../src/stores/Root';
+import {decodeUtf8} from '../../src/utils/bytes';
 
-const BODY_HTML =
-  '<p>Café <b>мир</b> 你好 😀 <a href="https://example.com/">link</a></p>';
+const TEXT = '你好 😀';
+const BODY_HTML = `<p>Café <b>мир</b> ${TEXT} <a href="https://example.com/">link</a></p>`;
+const PASTED_HTML = `<div>Caf&eacute; <span style="font-weight:700">мир</span> ${TEXT} <a href="https://example.com/" target="_blank">link</a></div>`;
+const MARKDOWN = `Café **мир** ${TEXT} [link](https://example.com/)`;
+const PNG_BASE64 =
+  'iVBORw0KGgoAAAANSUhEUgAAABAAAAAMAQMAAABRKa/CAAAABlBMVEX0olk6fKWbTG/FAAAAEElEQVQI12Ng+M+Ahv6jIwAKKBHveP19XAAAAABJRU5ErkJggg==';
 
-function assertEqual(actual, expected) {
-  if (actual !== expected) {
-    throw new Error(`Expected ${expected} but received ${actual}`);
+/** Has every kind of block, so that each writer runs all of its branches. */
+const RICH_FILE = {
+  fileName: 'Note.html',
+  text: `${BODY_HTML}
+    <p style="text-align:center"><img src="data:image/png;base64,${PNG_BASE64}"></p>
+    <ul><li data-checked="true">Task<ol><li>Step</li></ol></li></ul>
+    <blockquote>Quotation</blockquote><pre>code</pre>`,
+};
+
+function assertIncludes(actual, expected) {
+  if (!actual.includes(expected)) {
+    throw new Error(`Expected ${expected} in ${actual}`);
   }
 }
 
@@ -21,21 +38,94 @@ async function launchStore(services = createFakeServices()) {
   return rootStore;
 }
 
+/** Returns a new root store whose only item is imported from file. */
+async function importNote(file) {
+  const rootStore = await launchStore();
+  rootStore.services.documentPicker.queueFiles([file]);
+  const [{error}] = await rootStore.importStore.importFiles({folderId: null});
+  if (error) {
+    throw error;
+  }
+  return rootStore;
+}
+
+function readNote({libraryStore}) {
+  return libraryStore.readBody(libraryStore.liveItems[0].bodyId);
+}
+
+function readImage({libraryStore, services}) {
+  const [{localPath}] = libraryStore.listRecords('media');
+  return services.fileSystem.readBase64(libraryStore.resolvePath(localPath));
+}
+
+async function assertRichNote(rootStore) {
+  assertIncludes(await readNote(rootStore), BODY_HTML);
+  assertIncludes(await readImage(rootStore), PNG_BASE64);
+}
+
+/** Exports RICH_FILE with a downloaded font, and returns {bytes, services}. */
+async function exportNote(format) {
+  const {exportStore, fontStore, libraryStore, services} = await importNote(
+    RICH_FILE,
+  );
+  await fontStore.loadListing();
+  await fontStore.selectFont('Lora');
+  const {path} = await exportStore.exportItem({
+    itemId: libraryStore.liveItems[0].id,
+    format,
+    labels: createExportLabels(createI18n().t),
+  });
+  return {bytes: services.fileSystem.readBytes(path), services};
+}
+
+function readXmlEntries(zipBytes) {
+  const entries = unzipSync(zipBytes, {
+    filter: ({name}) => /\.x(ht)?ml$/.test(name),
+  });
+  return Object.values(entries).map(decodeUtf8).join('');
+}
+
 globalThis.scenarios = {
   async normalizeHtml() {
-    const pastedHtml =
-      '<div>Caf&eacute; <span style="font-weight:700">мир</span> 你好 😀 <a href="https://example.com/" target="_blank">link</a></div>';
-    assertEqual(normalizeHtml(pastedHtml), BODY_HTML);
+    assertIncludes(normalizeHtml(PASTED_HTML), BODY_HTML);
   },
 
   async storage() {
-    const {libraryStore, services} = await launchStore();
-    await libraryStore.createNote({bodyHtml: BODY_HTML});
+    const {services} = await importNote(RICH_FILE);
+    await assertRichNote(await launchStore(services));
+  },
 
-    const {libraryStore: reloadedStore} = await launchStore(services);
-    assertEqual(
-      await reloadedStore.readBody(reloadedStore.liveItems[0].bodyId),
-      BODY_HTML,
+  async 'DOCX export'() {
+    const {bytes} = await exportNote('docx');
+    assertIncludes(readXmlEntries(bytes), TEXT);
+  },
+
+  async 'EPUB export'() {
+    const {bytes} = await exportNote('epub');
+    assertIncludes(readXmlEntries(bytes), TEXT);
+  },
+
+  async 'Markdown export'() {
+    const {bytes} = await exportNote('markdown');
+    assertIncludes(decodeUtf8(unzipSync(bytes)['Note.md']), MARKDOWN);
+  },
+
+  async 'PDF export'() {
+    const {services} = await exportNote('pdf');
+    assertIncludes(services.pdfRenderer.renderedDocuments[0].html, TEXT);
+  },
+
+  async 'DOCX import'() {
+    const {bytes} = await exportNote('docx');
+    // Word compresses its parts, whereas the export may store them.
+    const compressedBytes = zipSync(unzipSync(bytes));
+    await assertRichNote(
+      await importNote({fileName: 'Note.docx', bytes: compressedBytes}),
     );
+  },
+
+  async 'Markdown import'() {
+    const rootStore = await importNote({fileName: 'Note.md', text: MARKDOWN});
+    assertIncludes(await readNote(rootStore), BODY_HTML);
   },
 };

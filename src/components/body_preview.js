@@ -44,7 +44,7 @@ export const BodyPreview = observer(function BodyPreview({html, label, style}) {
 
   return (
     <View style={[styles.frame, style]}>
-      <BodyEditor ref={editorRef} nestedScrollEnabled onEvent={handleEvent} />
+      <BodyEditor ref={editorRef} onEvent={handleEvent} />
     </View>
   );
 });

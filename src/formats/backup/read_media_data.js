@@ -44,6 +44,6 @@ export async function readMediaData(jsonReader, field, onData) {
     lastGroup = text.slice(-lastGroupLength);
     await emitDigits(text.slice(0, -lastGroupLength));
   });
-  await emitDigits(lastGroup.replace(/==?$/, ''));
+  await emitDigits(lastGroup.replace(/[=]=?$/, ''));
   return sizeBytes;
 }

@@ -1,0 +1,73 @@
+import {listImages} from '../../../src/formats/html/body_images';
+import {extractDataImages} from '../../../src/formats/html/data_images';
+import {ImageCollector} from '../../../src/formats/html/image_collector';
+import {decodeBase64} from '../../../src/utils/bytes';
+import {MAX_IMAGE_BYTES} from '../../../src/utils/limits';
+import {IMAGE_FILES} from '../../support/export_fixtures';
+
+const {dataBase64} = IMAGE_FILES.png;
+const PNG_URL = `data:image/png;base64,${dataBase64}`;
+
+it('replaces a data URL by the id of an image to store', () => {
+  const {html, images} = extractDataImages(`<img src="${PNG_URL}">`);
+
+  expect(images).toEqual([
+    {
+      id: expect.any(String),
+      mime: 'image/png',
+      dataBase64,
+      sizeBytes: 91,
+      width: 16,
+      height: 12,
+    },
+  ]);
+  expect(listImages(html)).toEqual([
+    {mediaId: images[0].id, width: 16, height: 12},
+  ]);
+});
+
+it.each([
+  ['a wrong type', PNG_URL.replace('png', 'jpeg')],
+  ['line breaks', PNG_URL.replace('AAAA', 'AA\r\n AA')],
+  ['percent escapes', PNG_URL.replace('==', '%3D%3D')],
+  ['no padding', PNG_URL.replace('==', '')],
+])('reads a data URL with %s', (description, url) => {
+  const {images} = extractDataImages(`<img src="${url}">`);
+
+  expect(images).toMatchObject([{mime: 'image/png', dataBase64}]);
+});
+
+it('derives the height from a stated width', () => {
+  const {images} = extractDataImages(`<img src="${PNG_URL}" width="32">`);
+
+  expect(images).toMatchObject([{width: 32, height: 24}]);
+});
+
+it.each([
+  'data:image/png;base64,!',
+  'data:image/svg+xml,<svg/>',
+  'file:///a.png',
+])('counts %s as omitted', src => {
+  expect(extractDataImages(`a<img src="${src}">`)).toEqual({
+    html: '<p>a</p>',
+    images: [],
+    omittedImageCount: 1,
+  });
+});
+
+it('stores neither media images nor the images of emoji and checkboxes', () => {
+  const rawHtml = `<img src="${PNG_URL}" aria-roledescription="checkbox"><img src="${PNG_URL}" alt="😀"><img src="media:a">`;
+
+  expect(extractDataImages(rawHtml)).toEqual({
+    html: '<ul><li data-checked="false">😀<img src="media:a" /></li></ul>',
+    images: [],
+    omittedImageCount: 0,
+  });
+});
+
+it('omits an image above the size limit', () => {
+  const bytes = new Uint8Array(MAX_IMAGE_BYTES + 1);
+  bytes.set(decodeBase64(dataBase64));
+
+  expect(new ImageCollector().addImage({}, bytes)).toBeNull();
+});
