@@ -4,13 +4,21 @@ import english from './en';
 import {formatNumber} from './format_number';
 
 /** English is the fallback, so it is always loaded. The others load when selected. */
-const TRANSLATION_LOADERS = {};
+const TRANSLATION_LOADERS = {
+  ar: () => import('./ar'),
+  de: () => import('./de'),
+  es: () => import('./es'),
+  fr: () => import('./fr'),
+  pt: () => import('./pt'),
+  ru: () => import('./ru'),
+  zh: () => import('./zh'),
+};
 
 const lazyBackend = {
   type: 'backend',
   init() {},
   async read(language, _namespace) {
-    return (await TRANSLATION_LOADERS[language]?.())?.default ?? {};
+    return (await TRANSLATION_LOADERS[language]()).default;
   },
 };
 
