@@ -6,6 +6,9 @@ import {MEGABYTE} from '../utils/limits';
 import {createTaskQueue} from '../utils/task_queue';
 import {assertFileWritten} from './assert_file_written';
 import {detectFullDisk} from './detect_full_disk';
+import {extractDataUris} from './extract_data_uris';
+import {fileSystem} from './file_system';
+import {convertPathToUri} from './file_uri';
 
 /** iOS has no timeout and never settles after a load failure. */
 const TIMEOUT_MS = 120000;
@@ -19,36 +22,15 @@ const MAX_ANDROID_HTML_MEGABYTES = 14;
  */
 const LOG_PADDING = ' '.repeat(4096);
 
+const RESOURCE_DIRECTORY = `${fileSystem.temporaryDirectory}/pdf_resources`;
+
 // The library renders one document at a time and loses a concurrent request.
 const enqueueTask = createTaskQueue();
 
-function assertLoadable(html) {
-  if (
-    Platform.OS === 'android' &&
-    getUtf8ByteLength(html) > MAX_ANDROID_HTML_MEGABYTES * MEGABYTE
-  ) {
-    throw new FileTooLargeError(
-      `html exceeds ${MAX_ANDROID_HTML_MEGABYTES} MiB`,
-      {details: {limitMegabytes: MAX_ANDROID_HTML_MEGABYTES}},
-    );
-  }
-}
-
-function createNativeOptions({html, pageWidth, pageHeight, margin}) {
-  // Android reads both dimensions as integers.
-  const size = {width: Math.round(pageWidth), height: Math.round(pageHeight)};
-  if (Platform.OS === 'android') {
-    const marginStyle = `<style>@page {margin: ${margin}pt}</style>`;
-    return {...size, html: LOG_PADDING + html + marginStyle};
-  }
-  return {
-    ...size,
-    html,
-    padding: margin,
-    // The default page colour is beige.
-    bgColor: '#FFFFFF',
-    shouldPrintBackgrounds: true,
-  };
+async function generateFile(nativeOptions) {
+  const {filePath} = await generatePDF(nativeOptions);
+  await assertFileWritten(filePath);
+  return filePath;
 }
 
 async function generateWithTimeout(nativeOptions) {
@@ -60,9 +42,11 @@ async function generateWithTimeout(nativeOptions) {
     );
   });
   try {
-    return await Promise.race([generatePDF(nativeOptions), timeoutPromise]);
+    const pathPromise = detectFullDisk(() => generateFile(nativeOptions));
+    return await Promise.race([pathPromise, timeoutPromise]);
   } catch (error) {
-    if (error.code === 'PDF_CONVERSION_TIMEOUT') {
+    // On a nearly full disk, detectFullDisk wraps every error.
+    if ((error.cause ?? error).code === 'PDF_CONVERSION_TIMEOUT') {
       throw new TimeoutError("generatePDF exceeded Android's 30 s limit", {
         cause: error,
       });
@@ -73,16 +57,56 @@ async function generateWithTimeout(nativeOptions) {
   }
 }
 
-async function generatePdfFile(options) {
-  const {filePath} = await generateWithTimeout(createNativeOptions(options));
-  await assertFileWritten(filePath);
-  return filePath;
+function isWithinAndroidLimit(html) {
+  const maxBytes = MAX_ANDROID_HTML_MEGABYTES * MEGABYTE;
+  return html.length <= maxBytes && getUtf8ByteLength(html) <= maxBytes;
+}
+
+/** Android's WebView reads files beside a document whose base URL is a file: URL. */
+async function generateWithResourceFiles(nativeOptions) {
+  await fileSystem.makeDirectory(RESOURCE_DIRECTORY);
+  try {
+    const html = await extractDataUris(nativeOptions.html, (fileName, base64) =>
+      fileSystem.writeBase64(`${RESOURCE_DIRECTORY}/${fileName}`, base64),
+    );
+    if (!isWithinAndroidLimit(html)) {
+      throw new FileTooLargeError(
+        `html exceeds ${MAX_ANDROID_HTML_MEGABYTES} MiB without its data: URIs`,
+        {details: {limitMegabytes: MAX_ANDROID_HTML_MEGABYTES}},
+      );
+    }
+    const baseURL = convertPathToUri(`${RESOURCE_DIRECTORY}/`);
+    return await generateWithTimeout({...nativeOptions, html, baseURL});
+  } finally {
+    await fileSystem.removePath(RESOURCE_DIRECTORY);
+  }
+}
+
+function renderOnAndroid({html, margin, ...pageSize}) {
+  const marginStyle = `<style>@page {margin: ${margin}pt}</style>`;
+  const nativeOptions = {...pageSize, html: LOG_PADDING + html + marginStyle};
+  return isWithinAndroidLimit(nativeOptions.html)
+    ? generateWithTimeout(nativeOptions)
+    : generateWithResourceFiles(nativeOptions);
+}
+
+function renderOnIos({margin, ...options}) {
+  return generateWithTimeout({
+    ...options,
+    padding: margin,
+    // The default page colour is beige.
+    bgColor: '#FFFFFF',
+    shouldPrintBackgrounds: true,
+  });
 }
 
 export const pdfRenderer = {
   /** Takes lengths in points. Resolves with the path of a temporary file. */
-  async renderPdf(options) {
-    assertLoadable(options.html);
-    return enqueueTask(() => detectFullDisk(() => generatePdfFile(options)));
+  renderPdf({html, pageWidth, pageHeight, margin}) {
+    const render = Platform.OS === 'android' ? renderOnAndroid : renderOnIos;
+    // Android reads both dimensions as integers.
+    const width = Math.round(pageWidth);
+    const height = Math.round(pageHeight);
+    return enqueueTask(() => render({html, width, height, margin}));
   },
 };

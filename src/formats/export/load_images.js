@@ -1,5 +1,6 @@
 import {decodeBase64} from '../../utils/bytes';
 import {getImageInfo} from '../image_info';
+import {readJpegOrientation, rotateSize} from './jpeg_orientation';
 
 const EXTENSIONS_BY_MIME = {
   'image/gif': 'gif',
@@ -8,13 +9,21 @@ const EXTENSIONS_BY_MIME = {
   'image/webp': 'webp',
 };
 
-/** Returns {mime, width, height} from the record, or from the file if the record lacks one. */
-async function readImageInfo(media, path, fileSystem) {
-  const {mime, width, height} = media;
-  if (Object.hasOwn(EXTENSIONS_BY_MIME, mime) && width && height) {
-    return {mime, width, height};
+/** Enough for any header except that of a JPEG with a thumbnail or a colour profile. */
+const INITIAL_HEADER_BYTES = 3 * 1024;
+
+/** Returns {mime, width, height, orientation}, or null if the file is not an image. */
+async function readImageInfo(fileSystem, path, sizeBytes, headerBytes) {
+  const length = Math.min(headerBytes, sizeBytes);
+  const bytes = decodeBase64(await fileSystem.readBase64Range(path, 0, length));
+  const info = getImageInfo(bytes);
+  if (info) {
+    const orientation = readJpegOrientation(bytes);
+    return {...info, ...rotateSize(info, orientation), orientation};
   }
-  return getImageInfo(decodeBase64(await fileSystem.readBase64(path)));
+  return length < sizeBytes
+    ? readImageInfo(fileSystem, path, sizeBytes, length * 8)
+    : null;
 }
 
 async function loadImage(media, {fileSystem, resolvePath}) {
@@ -23,16 +32,19 @@ async function loadImage(media, {fileSystem, resolvePath}) {
     return null;
   }
   const sizeBytes = await fileSystem.getFileSize(path);
-  const info = await readImageInfo(media, path, fileSystem);
-  if (sizeBytes === 0 || !info) {
-    return null;
-  }
-  return {...info, fileName: media.fileName, path, sizeBytes};
+  const info = await readImageInfo(
+    fileSystem,
+    path,
+    sizeBytes,
+    INITIAL_HEADER_BYTES,
+  );
+  return info && {...info, fileName: media.fileName, path, sizeBytes};
 }
 
 /**
  * Returns a Map from media id to {fileName, path, sizeBytes, mime, width,
- * height, entryName}, without the records whose file is missing or empty.
+ * height, orientation, entryName}, without the records whose file is missing
+ * or not an image. width and height are the upright size in pixels, and
  * entryName is a unique file name for use inside an archive.
  */
 export async function loadImages(mediaRecords, storage) {

@@ -12,6 +12,7 @@ function createHeading(role, text) {
   };
 }
 
+/** As in the editor, the width decides the size and the file decides the aspect ratio. */
 function createImageRun({mediaId, width, height, alt}, manuscript) {
   const image = manuscript.imagesById.get(mediaId);
   if (!image) {
@@ -24,17 +25,20 @@ function createImageRun({mediaId, width, height, alt}, manuscript) {
     type: 'image',
     image,
     alt,
-    width: Math.round(displayWidth),
-    height: Math.round(height ?? displayWidth / aspectRatio),
+    width: Math.max(1, Math.round(displayWidth)),
+    height: Math.max(1, Math.round(displayWidth / aspectRatio)),
   };
 }
 
-function createAttachmentsHtml(fileNames, label) {
+function createAttachmentBlocks(fileNames, label) {
   if (fileNames.length === 0) {
-    return '';
+    return [];
   }
   const items = fileNames.map(fileName => `<li>${escape(fileName)}</li>`);
-  return `<p><b>${escape(label)}</b></p><ul>${items.join('')}</ul>`;
+  return [
+    {...parseBlock(`<p><b>${escape(label)}</b></p>`), isListLabel: true},
+    parseBlock(`<ul>${items.join('')}</ul>`),
+  ];
 }
 
 function isProse(block) {
@@ -64,7 +68,8 @@ async function visitHtml(html, {manuscript, advanceProgress}, visitBlock) {
  * Besides the blocks of parseBlock there are {type: 'heading', role, runs} and
  * {type: 'pageSeparator'}, which starts an untitled page. An image run is
  * {type: 'image', image, alt, width, height}. In a book, a paragraph that
- * continues the prose before it has isIndented, as in print.
+ * continues the prose before it has isIndented, as in print. The paragraph
+ * above a page's attachments has isListLabel.
  */
 export async function visitBlocks(section, context, visitBlock) {
   const {labels} = context.manuscript;
@@ -76,10 +81,11 @@ export async function visitBlocks(section, context, visitBlock) {
       await visitBlock({type: 'pageSeparator'});
     }
     await visitHtml(page.bodyHtml, context, visitBlock);
-    await visitHtml(
-      createAttachmentsHtml(page.attachmentNames, labels.attachments),
-      context,
-      visitBlock,
-    );
+    for (const block of createAttachmentBlocks(
+      page.attachmentNames,
+      labels.attachments,
+    )) {
+      await visitBlock(block);
+    }
   }
 }

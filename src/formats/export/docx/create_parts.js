@@ -80,6 +80,8 @@ export async function createParts(context) {
     title: context.manuscript.title,
     creator: '',
     lastModifiedBy: '',
+    // Word would stretch a justified line that ends in a line break.
+    compatibility: {doNotExpandShiftReturn: true},
     styles: createStyles(context),
     fonts: faces.length > 0 ? [{name: font.family, ...fontHeads}] : [],
     sections: [createSection(context)],

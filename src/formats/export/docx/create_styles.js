@@ -100,6 +100,9 @@ export function createStyles({manuscript, typography, pageLayout}) {
         paragraph: {indent: {firstLine: convertToTwips(FIRST_LINE_INDENT)}},
       }),
       createParagraphStyle('Page Separator', {next: 'BodyText'}),
+      createParagraphStyle('List Label', {
+        paragraph: {keepNext: true, spacing: createSpacing({before: blockGap})},
+      }),
       createParagraphStyle('Quote', {
         paragraph: {
           indent: {

@@ -2,15 +2,21 @@ import range from 'lodash/range';
 import {LIST_INDENT, convertToTwips} from './units';
 
 const LEVEL_COUNT = 9;
+
+/** Markers alternate by level, as in the editor. */
 const BULLETS = ['•', '◦', '▪'];
+const NUMBER_FORMATS = ['decimal', 'lowerLetter', 'lowerRoman'];
 
 /** The index of each marker type is its abstractNumId. */
 const MARKER_TYPES = ['bullet', 'number', 'task'];
 
 function renderMarker(markerType, level) {
   switch (markerType) {
-    case 'number':
-      return `<w:numFmt w:val="decimal"/><w:lvlText w:val="%${level + 1}."/>`;
+    case 'number': {
+      const format = NUMBER_FORMATS[level % NUMBER_FORMATS.length];
+      const text = `%${level + 1}.`;
+      return `<w:numFmt w:val="${format}"/><w:lvlText w:val="${text}"/>`;
+    }
     case 'task':
       // The item's checkbox stands where the marker would.
       return '<w:numFmt w:val="bullet"/><w:suff w:val="nothing"/><w:lvlText w:val="\u200B"/>';

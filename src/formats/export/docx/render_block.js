@@ -87,7 +87,10 @@ function renderList(list, body, isQuoted, level) {
   return list.items.map(renderItem).join('');
 }
 
-function getParagraphOptions({isIndented}, isQuoted) {
+function getParagraphOptions({isIndented, isListLabel}, isQuoted) {
+  if (isListLabel) {
+    return {styleId: 'ListLabel'};
+  }
   if (isQuoted) {
     return {styleId: 'Quote', indent: 2 * QUOTE_INDENT};
   }

@@ -1,14 +1,30 @@
 import escape from 'lodash/escape';
 import uniqueId from 'lodash/uniqueId';
+import {rotateSize} from '../jpeg_orientation';
 import {fitImageToPage} from '../page_layout';
 import {convertToEmus} from './units';
 
 const DRAWING_NAMESPACE = 'http://schemas.openxmlformats.org/drawingml/2006';
 
+const ANGLE_UNITS_PER_DEGREE = 60000;
+
+/** Word processors ignore Exif orientation, so the drawing rotates the stored pixels. */
+function renderTransform({isMirrored, rotationDegrees}, size) {
+  const angle = rotationDegrees * ANGLE_UNITS_PER_DEGREE;
+  return (
+    `<a:xfrm rot="${angle}" flipH="${Number(isMirrored)}">` +
+    `<a:off x="0" y="0"/><a:ext ${size}/></a:xfrm>`
+  );
+}
+
 export function renderImage(run, {relationships, pageLayout, indent}) {
-  const {width, height} = fitImageToPage(run, pageLayout, indent);
+  const {entryName, orientation} = run.image;
+  // The size of a drawing is the size before its rotation.
+  const {width, height} = rotateSize(
+    fitImageToPage(run, pageLayout, indent),
+    orientation,
+  );
   const size = `cx="${convertToEmus(width)}" cy="${convertToEmus(height)}"`;
-  const {entryName} = run.image;
   const description = escape(run.alt);
   const properties = `id="${uniqueId()}" name="${entryName}" descr="${description}"`;
   return (
@@ -20,7 +36,7 @@ export function renderImage(run, {relationships, pageLayout, indent}) {
     `<pic:nvPicPr><pic:cNvPr ${properties}/><pic:cNvPicPr/></pic:nvPicPr>` +
     `<pic:blipFill><a:blip r:embed="${relationships.getImageId(run.image)}"/>` +
     '<a:stretch><a:fillRect/></a:stretch></pic:blipFill>' +
-    `<pic:spPr><a:xfrm><a:off x="0" y="0"/><a:ext ${size}/></a:xfrm>` +
+    `<pic:spPr>${renderTransform(orientation, size)}` +
     '<a:prstGeom prst="rect"><a:avLst/></a:prstGeom></pic:spPr>' +
     '</pic:pic></a:graphicData></a:graphic></wp:inline></w:drawing></w:r>'
   );

@@ -41,6 +41,7 @@ function createEpubStylesheet(context) {
   const rules = [
     createStylesheet(context),
     `body { font-size: ${sizePercent}%; }\n`,
+    'img { max-height: 95vh; object-fit: contain; }\n',
   ];
   if (font) {
     rules.push(

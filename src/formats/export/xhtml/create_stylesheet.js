@@ -19,7 +19,7 @@ export function createFontFaceRule(face, url) {
   font-family: ${EMBEDDED_FAMILY};
   font-weight: ${FONT_FACES[face].weight};
   font-style: ${FONT_FACES[face].style};
-  src: url(${url});
+  src: url("${url}");
 }
 `;
 }
@@ -41,6 +41,12 @@ ul, ol { margin: 0.75em 0; padding: 0; text-align: start; }
 li ul, li ol { margin: 0; }
 li[dir="ltr"] { margin-left: 2em; }
 li[dir="rtl"] { margin-right: 2em; }
+.list-label { margin-top: 0.75em; page-break-after: avoid; }
+ul.marker-0 { list-style-type: disc; }
+ul.marker-1 { list-style-type: circle; }
+ul.marker-2 { list-style-type: square; }
+ol.marker-1 { list-style-type: lower-alpha; }
+ol.marker-2 { list-style-type: lower-roman; }
 .task { list-style-type: none; }
 .checkbox { display: inline-block; white-space: pre; width: 1.4em; }
 [dir="ltr"] > .checkbox { margin-left: -1.4em; }
@@ -49,7 +55,7 @@ blockquote { margin: 0.75em 2em; }
 blockquote p { margin: 0.75em 0; }
 pre, code { background: rgba(128, 128, 128, 0.1); font-family: Menlo, "Courier New", monospace; }
 code { font-size: 0.85em; }
-pre { line-height: 1.2; margin: 0.75em 0; padding: 0.4em; }
+pre { line-height: 1.2; margin: 0.75em 0; padding: 0.4em; tab-size: 4; }
 pre code { background: none; }
 sub, sup { line-height: 0; }
 img { height: auto; max-width: 100%; }

@@ -3,6 +3,9 @@ import {encodeLinkUrl} from '../encode_link_url';
 
 const BREAK = '<br />';
 
+/** List markers alternate by level, as in the editor. */
+const MARKER_COUNT = 3;
+
 const HEADINGS_BY_ROLE = {
   bookTitle: {tagName: 'h1', className: 'book-title'},
   noteTitle: {tagName: 'h1', className: 'note-title'},
@@ -44,7 +47,7 @@ function renderElement(tagName, {isRightToLeft}, classNames, content) {
   return `<${tagName}${classAttribute} dir="${direction}">${content}</${tagName}>`;
 }
 
-function renderItem({isChecked, paragraph, lists}, renderImage) {
+function renderItem({isChecked, paragraph, lists}, renderImage, level) {
   const isTask = isChecked !== null;
   const checkbox = `<span class="checkbox">${isChecked ? '☒' : '☐'} </span>`;
   return renderElement(
@@ -53,7 +56,16 @@ function renderItem({isChecked, paragraph, lists}, renderImage) {
     [isTask && 'task', paragraph.alignment],
     (isTask ? checkbox : '') +
       renderLines(paragraph, renderImage) +
-      lists.map(list => renderBlock(list, renderImage)).join(''),
+      lists.map(list => renderList(list, renderImage, level + 1)).join(''),
+  );
+}
+
+function renderList(list, renderImage, level) {
+  return renderElement(
+    list.isOrdered ? 'ol' : 'ul',
+    list,
+    [`marker-${level % MARKER_COUNT}`],
+    list.items.map(item => renderItem(item, renderImage, level)).join(''),
   );
 }
 
@@ -77,13 +89,14 @@ export function renderBlock(block, renderImage) {
       );
       return renderElement('blockquote', block, [], children.join(''));
     }
-    case 'list': {
-      const items = block.items.map(item => renderItem(item, renderImage));
-      const tagName = block.isOrdered ? 'ol' : 'ul';
-      return renderElement(tagName, block, [], items.join(''));
-    }
+    case 'list':
+      return renderList(block, renderImage, 0);
     default: {
-      const classNames = [block.isIndented && 'indented', block.alignment];
+      const classNames = [
+        block.isIndented && 'indented',
+        block.isListLabel && 'list-label',
+        block.alignment,
+      ];
       return renderElement(
         'p',
         block,
