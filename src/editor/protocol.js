@@ -24,7 +24,7 @@ export const EditorCommand = Object.freeze({
    * `{colors: {background, text, secondaryText, accent, rule, codeBackground},
    * colorScheme: 'light' | 'dark', fontSize, lineHeight, showLines,
    * placeholder, label, direction: 'ltr' | 'rtl'}`. `label` is the accessible
-   * name. `direction` applies to paragraphs that have no text yet.
+   * name. `direction` applies until the first letter of the body.
    */
   SET_APPEARANCE: 'setAppearance',
 
@@ -33,6 +33,9 @@ export const EditorCommand = Object.freeze({
    * 'regular', 'bold', 'italic' or 'boldItalic'. null is the system font.
    */
   SET_FONT: 'setFont',
+
+  /** `{isVisible}`: send it when the on-screen keyboard opens or closes. */
+  SET_KEYBOARD_VISIBLE: 'setKeyboardVisible',
 
   /** `{position?: 'start' | 'end'}`: opens the keyboard. */
   FOCUS: 'focus',

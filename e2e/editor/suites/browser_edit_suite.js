@@ -1,5 +1,11 @@
 import {expect} from '@playwright/test';
-import {pressKey, SELECT_ALL, typeText, UNDO} from '../support/steps';
+import {
+  pressKey,
+  SELECT_ALL,
+  toggleFormat,
+  typeText,
+  UNDO,
+} from '../support/steps';
 
 /** Runs one of the browser's editing commands as input that the page cannot cancel. */
 function forceEdit([command, value]) {
@@ -16,7 +22,89 @@ function announceInput(fields) {
   );
 }
 
+/** Corrects the characters before the caret as iOS does: it selects and replaces them. */
+function correctLastWord(correction) {
+  const selection = window.getSelection();
+  const {focusNode, focusOffset} = selection;
+  const startOffset = focusOffset - correction.length;
+  selection.setBaseAndExtent(focusNode, startOffset, focusNode, focusOffset);
+  document.activeElement.dispatchEvent(
+    new InputEvent('beforeinput', {inputType: 'insertReplacementText'}),
+  );
+  focusNode.replaceData(startOffset, correction.length, correction);
+  selection.collapse(focusNode, focusOffset);
+}
+
+/**
+ * Follows Chromium's DeleteSurroundingText at the start of a paragraph: it
+ * selects the break, announces the deletion and, whatever the page has done,
+ * puts the caret where the break began.
+ */
+function deleteSurroundingBreak() {
+  const selection = window.getSelection();
+  selection.modify('extend', 'backward', 'character');
+  const {focusOffset} = selection;
+  document.activeElement.dispatchEvent(
+    new InputEvent('beforeinput', {
+      cancelable: true,
+      inputType: 'deleteContentBackward',
+    }),
+  );
+  selection.collapse(document.querySelector('p').firstChild, focusOffset);
+}
+
 export function defineBrowserEditTests(test) {
+  // Cancelling any of these breaks autocorrect, predictions and dictation.
+  for (const fields of [
+    {inputType: 'insertText', data: 'a dictated phrase. '},
+    {inputType: 'insertReplacementText'},
+    {inputType: 'deleteContentBackward'},
+  ]) {
+    test(`${fields.inputType} inside a paragraph is left to the browser`, async ({
+      editor,
+      driver,
+    }) => {
+      await editor.editBody('<ul><li>one <b>two</b></li></ul>');
+
+      expect(await driver.evaluate(announceInput, fields)).toBe(true);
+    });
+  }
+
+  for (const [name, html, expectedHtml] of [
+    [
+      'ends an item',
+      '<p>one</p><ul><li>two</li></ul>',
+      '<p>one</p><p>-two</p>',
+    ],
+    ['joins paragraphs', '<p>one</p><p>two</p>', '<p>one-two</p>'],
+  ]) {
+    test(`Android's Backspace ${name} and keeps the caret`, async ({
+      editor,
+      driver,
+    }) => {
+      await editor.editBody(html);
+      await editor.runSteps(pressKey('Home'));
+
+      await driver.evaluate(deleteSurroundingBreak);
+      await editor.runSteps(typeText('-'));
+
+      expect(await editor.getHtml()).toBe(expectedHtml);
+    });
+  }
+
+  test('a format chosen at the caret outlasts an autocorrection', async ({
+    editor,
+    driver,
+  }) => {
+    await editor.editBody('<p><i>in teh</i></p>');
+    await editor.runSteps(toggleFormat('italic'));
+
+    await driver.evaluate(correctLastWord, 'the');
+    await editor.runSteps(typeText(' end'));
+
+    expect(await editor.getHtml()).toBe('<p><i>in the</i> end</p>');
+  });
+
   test('an item that the browser splits is read back', async ({
     editor,
     driver,
@@ -72,14 +160,7 @@ export function defineBrowserEditTests(test) {
     await editor.editBody('');
     await editor.runSteps(typeText('in teh'));
 
-    expect(
-      await driver.evaluate(announceInput, {
-        inputType: 'insertReplacementText',
-      }),
-    ).toBe(true);
-    await driver.evaluate(() =>
-      window.getSelection().focusNode.replaceData(3, 3, 'the'),
-    );
+    await driver.evaluate(correctLastWord, 'the');
     expect(await editor.getHtml()).toBe('<p>in the</p>');
 
     await editor.runSteps(UNDO);

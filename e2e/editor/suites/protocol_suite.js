@@ -128,6 +128,36 @@ export function defineProtocolTests(test) {
     expect(await editor.getEvents(EditorEvent.FOCUS_CHANGED)).toEqual([]);
   });
 
+  test('ticking a task blurs a body whose keyboard was dismissed', async ({
+    editor,
+  }) => {
+    await editor.editBody(TASK_HTML);
+
+    await editor.runSteps(
+      sendCommand(EditorCommand.SET_KEYBOARD_VISIBLE, {isVisible: false}),
+      tapCheckbox(),
+    );
+
+    expect(await editor.getHtml()).toContain('data-checked="true"');
+    expect(await editor.getLastEvent(EditorEvent.FOCUS_CHANGED)).toMatchObject({
+      isFocused: false,
+    });
+  });
+
+  test('a command arrives on the window, as iOS sends it', async ({
+    editor,
+    driver,
+  }) => {
+    await editor.editBody('<p>one</p>');
+
+    await driver.evaluate(
+      data => window.dispatchEvent(new MessageEvent('message', {data})),
+      JSON.stringify(toggleFormat('bulletList').command),
+    );
+
+    expect(await editor.getHtml()).toBe('<ul><li>one</li></ul>');
+  });
+
   test('a tap below the text focuses its end', async ({editor, driver}) => {
     await editor.loadBody('<p>one</p>');
 

@@ -33,7 +33,7 @@ function createKeyActions(key) {
   ];
 }
 
-/** Returns a Driver for WebKitGTK, with `close`. */
+/** Returns a Driver for WebKitGTK, with `processId` and `close`. */
 export async function startWebKitDriver() {
   const server = await startWebKitServer();
   const {sessionId} = await sendRequest('POST', `${server.url}/session`, {
@@ -51,6 +51,7 @@ export async function startWebKitDriver() {
     });
 
   return {
+    processId: server.processId,
     evaluate,
     async openPage(script) {
       await post('/url', {url: 'about:blank'});
@@ -95,7 +96,6 @@ export async function startWebKitDriver() {
         document.documentElement.style.width = `${pageWidth}px`;
       }, width);
     },
-    takeScreenshot: () => sendRequest('GET', `${sessionUrl}/screenshot`),
     close: () => sendRequest('DELETE', sessionUrl).finally(server.stop),
   };
 }

@@ -38,7 +38,7 @@ async function waitUntilListening(url) {
   throw new Error(`WebKitWebDriver is not listening at ${url}`);
 }
 
-/** Starts WebKitWebDriver on a virtual display. Returns `{url, stop}`. */
+/** Starts WebKitWebDriver on a virtual display. Returns `{url, processId, stop}`. */
 export async function startWebKitServer() {
   const display = await startProcess(
     'Xvfb',
@@ -49,7 +49,7 @@ export async function startWebKitServer() {
   const stop = () => children.forEach(child => child.kill());
   try {
     const [displayNumber] = await once(display.stdout, 'data');
-    const port = process.env.WEBKIT_DRIVER_PORT ?? (await findFreePort());
+    const port = await findFreePort();
     const driver = await startProcess('WebKitWebDriver', [`--port=${port}`], {
       env: {...process.env, DISPLAY: `:${String(displayNumber).trim()}`},
       stdio: 'ignore',
@@ -57,7 +57,7 @@ export async function startWebKitServer() {
     children.unshift(driver);
     const url = `http://127.0.0.1:${port}`;
     await waitUntilListening(url);
-    return {url, stop};
+    return {url, processId: driver.pid, stop};
   } catch (error) {
     stop();
     throw error;

@@ -1,9 +1,13 @@
-import {useImperativeHandle, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useEffect, useImperativeHandle, useRef, useState} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {EDITOR_SCRIPT} from '../../editor/generated/editor_script';
 import {PELL_OPTIONS} from '../../editor/pell_options';
+import {EditorCommand} from '../../editor/protocol';
 import {useServices} from '../store_context';
 import {getBodyEditorClass} from './body_editor_class';
+
+/** By default Android scales the text by the system's font size, and not its rules. */
+const TEXT_ZOOM_PERCENT = 100;
 
 /**
  * The rich-text body. It fills its parent and scrolls itself.
@@ -23,6 +27,21 @@ export function BodyEditor({ref, onEvent, nestedScrollEnabled = true}) {
     [],
   );
 
+  useEffect(() => {
+    const forwardEvent = (eventName, isVisible) =>
+      Keyboard.addListener(eventName, () =>
+        editorRef.current?.sendCommand({
+          type: EditorCommand.SET_KEYBOARD_VISIBLE,
+          isVisible,
+        }),
+      );
+    const subscriptions = [
+      forwardEvent('keyboardDidShow', true),
+      forwardEvent('keyboardDidHide', false),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+
   const remountEditor = () => setMountCount(count => count + 1);
 
   return (
@@ -37,6 +56,7 @@ export function BodyEditor({ref, onEvent, nestedScrollEnabled = true}) {
         onContentProcessDidTerminate={remountEditor}
         onEvent={onEvent}
         onRenderProcessGone={remountEditor}
+        textZoom={TEXT_ZOOM_PERCENT}
       />
     </View>
   );

@@ -9,9 +9,9 @@ import {
 import {postEvent} from './bridge';
 import {loadDocument, revealSelection, setSelection} from './document';
 import {
+  blurContent,
   focusContent,
   prepareForEdit,
-  readBrowserChanges,
 } from './input/browser_changes';
 import {toggleAlignment, toggleChecked} from './model/block_formats';
 import {
@@ -38,7 +38,6 @@ import {
 } from './selected_image';
 import {state} from './state';
 import {setAppearance, setFont} from './view/appearance';
-import {content} from './view/elements';
 import {setImageData} from './view/images';
 import {parseBody} from './view/parse_body';
 
@@ -50,13 +49,6 @@ function focusBody({position}) {
   }
   focusContent();
   revealSelection();
-}
-
-function blurBody() {
-  readBrowserChanges();
-  content.blur();
-  // WebKit goes on accepting keys while the selection is in editable text.
-  window.getSelection().removeAllRanges();
 }
 
 function insertHtml({html}) {
@@ -91,12 +83,15 @@ const DISPLAY_HANDLERS = {
     reportGeometry();
   },
   [EditorCommand.SET_FONT]: ({font}) => setFont(font),
+  [EditorCommand.SET_KEYBOARD_VISIBLE]: ({isVisible}) => {
+    state.isKeyboardDismissed = !isVisible;
+  },
   [EditorCommand.SET_IMAGE_DATA]: setImageData,
 };
 
 const EDITING_HANDLERS = {
   [EditorCommand.FOCUS]: focusBody,
-  [EditorCommand.BLUR]: blurBody,
+  [EditorCommand.BLUR]: blurContent,
   [EditorCommand.UNDO]: undoEdit,
   [EditorCommand.REDO]: redoEdit,
   [EditorCommand.TOGGLE_FORMAT]: ({format}) => toggleFormat(format),

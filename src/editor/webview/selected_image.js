@@ -38,7 +38,9 @@ export function getResizedDimensions(width) {
   }
   const element = getImageElement(state.selection.start);
   // The file's own dimensions keep rounding errors from adding up.
-  const size = element.naturalWidth
+  const isLoaded =
+    element.naturalWidth > 0 && !element.hasAttribute('data-pending');
+  const size = isLoaded
     ? {width: element.naturalWidth, height: element.naturalHeight}
     : element.getBoundingClientRect();
   return scaleToWidth(size, clamp(width, MIN_IMAGE_WIDTH, getColumnWidth()));

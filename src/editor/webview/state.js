@@ -10,6 +10,8 @@ export const state = {
   /** The marks of the next typed text, if they were chosen at a caret. */
   pendingMarks: null,
   isComposing: false,
+  /** Android's back button closes the keyboard and leaves the body focused. */
+  isKeyboardDismissed: false,
   /** WebKit reports our own execCommand calls as input. */
   isSettingTypingStyle: false,
   /** The browser has added or removed paragraphs, and no render has followed. */

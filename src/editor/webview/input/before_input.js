@@ -23,7 +23,11 @@ import {
 } from '../model/selection';
 import {state} from '../state';
 import {content} from '../view/elements';
-import {readBrowserChanges, setTypingKind} from './browser_changes';
+import {
+  expectInput,
+  lockSelection,
+  readBrowserChanges,
+} from './browser_changes';
 import {postPaste} from './clipboard';
 import {handleCompositionInput} from './composition';
 
@@ -69,11 +73,20 @@ function isAtParagraphStart() {
   );
 }
 
+function pressBackspaceAtStart(index) {
+  const isBreakSelected = !isCaret(state.selection);
+  editText(body => deleteParagraphStart(body, index));
+  // Android ignores the cancellation and moves the caret to the line above.
+  if (isBreakSelected) {
+    lockSelection();
+  }
+}
+
 function getDeleteAction(inputType) {
   const {paragraphs, selection} = state;
   const {index, offset} = selection.end;
   if (inputType.endsWith('Backward') && isAtParagraphStart()) {
-    return () => editText(body => deleteParagraphStart(body, index));
+    return () => pressBackspaceAtStart(index);
   }
   if (isStructuralSelection()) {
     return () => editText(deleteSelection);
@@ -136,8 +149,11 @@ function handleBeforeInput(event) {
     return;
   }
 
+  // iOS corrects the last word on the next key, after a format has been chosen.
+  const keptMarks =
+    inputType === 'insertReplacementText' ? state.pendingMarks : null;
   readBrowserChanges();
-  setTypingKind(getTypingKind(inputType));
+  expectInput(getTypingKind(inputType), keptMarks);
   const action = getAction(event);
   // A format with no action, such as a colour, is one that a body cannot hold.
   if (event.cancelable && (action || inputType.startsWith('format'))) {

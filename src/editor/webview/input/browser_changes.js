@@ -23,12 +23,28 @@ import {findEditedView, readBodyEdit, readParagraphEdit} from './read_dom_edit';
 /** What browsers insert while editing, and the model does not hold. */
 const FOREIGN_SELECTOR = 'span, font, img:not([data-src]), [style]:not(img)';
 
-let typingKind = null;
+let expectedInput = {typingKind: null, pendingMarks: null};
 let hasChangedElements = false;
+let isSelectionLocked = false;
 
-/** Sets the Step.typingKind of the changes that the browser makes next. */
-export function setTypingKind(kind) {
-  typingKind = kind;
+/**
+ * Describes the change that the browser makes next: its Step.typingKind, and
+ * the state.pendingMarks that outlast it.
+ */
+export function expectInput(typingKind, pendingMarks = null) {
+  expectedInput = {typingKind, pendingMarks};
+}
+
+/** Reverts any move of the selection that the browser makes after this event. */
+export function lockSelection() {
+  isSelectionLocked = true;
+}
+
+function unlockSelection() {
+  if (isSelectionLocked) {
+    isSelectionLocked = false;
+    writeDomSelection(state.selection);
+  }
 }
 
 /** Renders again what differs from the model, unless an IME is composing in it. */
@@ -48,15 +64,17 @@ function repairDom() {
 }
 
 function readMutations(mutations) {
+  isSelectionLocked = false;
   const view = state.areViewsStale ? null : findEditedView(mutations);
   const edit = view ? readParagraphEdit(view) : readBodyEdit(state.paragraphs);
   state.areViewsStale = !view;
   hasChangedElements ||=
     !view || mutations.some(({type}) => type === 'childList');
 
-  if (isEmptyEdit(edit) || recordEdit(edit, typingKind)) {
+  const isEmpty = isEmptyEdit(edit);
+  if (isEmpty || recordEdit(edit, expectedInput.typingKind)) {
     state.selection = edit.selection;
-    state.pendingMarks = null;
+    state.pendingMarks = (isEmpty ? state : expectedInput).pendingMarks;
     repairDom();
     reportState();
   } else {
@@ -84,6 +102,7 @@ export function readBrowserChanges() {
   if (mutations.length > 0) {
     readMutations(mutations);
   } else {
+    unlockSelection();
     readSelection();
     repairDom();
   }
@@ -92,6 +111,14 @@ export function readBrowserChanges() {
 export function focusContent() {
   content.focus({preventScroll: true});
   writeDomSelection(state.selection);
+}
+
+export function blurContent() {
+  readBrowserChanges();
+  content.blur();
+  state.isComposing = false;
+  // WebKit goes on accepting keys while the selection is in editable text.
+  window.getSelection().removeAllRanges();
 }
 
 /** Call before rendering an edit: the DOM must not change under a composition. */
@@ -108,5 +135,6 @@ export function prepareForEdit() {
 
 export function listenForBrowserChanges() {
   observeMutations(readMutations);
+  content.addEventListener('keydown', unlockSelection);
   document.addEventListener('selectionchange', readBrowserChanges);
 }

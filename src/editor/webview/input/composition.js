@@ -4,7 +4,7 @@ import {deleteSelection} from '../model/replace_selection';
 import {spansParagraphs} from '../model/selection';
 import {state} from '../state';
 import {content} from '../view/elements';
-import {readBrowserChanges, setTypingKind} from './browser_changes';
+import {expectInput, readBrowserChanges} from './browser_changes';
 
 let hasComposedText = false;
 
@@ -41,7 +41,7 @@ function handleCompositionStart() {
 
 /** Makes all updates of one composition part of one undo step. */
 export function handleCompositionInput() {
-  setTypingKind(hasComposedText ? 'compose' : 'insert');
+  expectInput(hasComposedText ? 'compose' : 'insert');
   hasComposedText = true;
 }
 

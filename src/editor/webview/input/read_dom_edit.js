@@ -8,6 +8,7 @@ import {
 import {getRunsLength} from '../model/runs';
 import {createCaret, getEndPosition} from '../model/selection';
 import {findChangedRange} from '../model/splice';
+import {setDirections} from '../view/decorate_views';
 import {readDomSelection} from '../view/dom_selection';
 import {content} from '../view/elements';
 import {findView, getViews} from '../view/paragraph_views';
@@ -33,7 +34,11 @@ export function readParagraphEdit(view) {
     view.paragraph.format,
     readRuns(view.textElement.childNodes),
   );
+  const oldDirection = view.direction;
   setViewParagraph(view, paragraph);
+  if (view.direction !== oldDirection) {
+    setDirections(getViews());
+  }
   return {
     index,
     deleteCount: 1,

@@ -8,7 +8,11 @@ import {createCaret, selectOffsets} from '../model/selection';
 import {state} from '../state';
 import {getPosition} from '../view/dom_selection';
 import {content} from '../view/elements';
-import {prepareForEdit, readBrowserChanges} from './browser_changes';
+import {
+  blurContent,
+  prepareForEdit,
+  readBrowserChanges,
+} from './browser_changes';
 
 const CHECKBOX_TOUCH_WIDTH = 48;
 
@@ -64,13 +68,19 @@ function getTapAction(event) {
   return task ? () => tapTask(task) : null;
 }
 
-export function listenForTaps() {
-  // Cancelling mousedown keeps the body from taking focus and opening the keyboard.
-  content.addEventListener('mousedown', event => {
-    if (getTapAction(event)) {
-      event.preventDefault();
+/** Keeps a tap that has an action from opening the keyboard. */
+function handleMouseDown(event) {
+  if (getTapAction(event)) {
+    event.preventDefault();
+    // Android opens the keyboard after any tap while the body has focus.
+    if (state.isKeyboardDismissed) {
+      blurContent();
     }
-  });
+  }
+}
+
+export function listenForTaps() {
+  content.addEventListener('mousedown', handleMouseDown);
   content.addEventListener('click', event => {
     if (event.target.closest('a')) {
       event.preventDefault();

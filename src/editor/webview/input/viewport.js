@@ -25,6 +25,7 @@ export function listenForViewportChanges() {
   scroller.addEventListener('scroll', reportGeometry, {passive: true});
   window.addEventListener('resize', handleResize);
   content.addEventListener('load', handleImageLoad, true);
+  content.addEventListener('error', handleImageLoad, true);
 }
 
 export function listenForFocusChanges() {

@@ -14,8 +14,25 @@ function getDecoration({containers, ordinal}, previous, next) {
   };
 }
 
-/** Sets what depends on a paragraph's neighbours: its number and outer edges. */
+function setOrdinal(list, ordinal) {
+  list.start = ordinal;
+  list.dataset.digits = String(ordinal).length;
+}
+
+/** A paragraph without letters follows the one above it, or else the interface. */
+export function setDirections(views) {
+  let direction = '';
+  for (const view of views) {
+    direction = view.direction ?? direction;
+    if (view.element.dir !== direction) {
+      view.element.dir = direction;
+    }
+  }
+}
+
+/** Sets what depends on a paragraph's neighbours: direction, number and outer edges. */
 export function decorateViews(views) {
+  setDirections(views);
   const nesting = getNesting(views.map(view => view.paragraph));
   views.forEach((view, index) => {
     if (nesting[index].containers.length === 0) {
@@ -38,7 +55,7 @@ export function decorateViews(views) {
     view.element.toggleAttribute('data-group-start', decoration.isGroupStart);
     view.element.toggleAttribute('data-group-end', decoration.isGroupEnd);
     if (decoration.ordinal) {
-      view.textElement.parentNode.start = decoration.ordinal;
+      setOrdinal(view.textElement.parentNode, decoration.ordinal);
     }
   });
 }

@@ -116,6 +116,14 @@ ol {
   padding-inline-start: calc(var(--depth) * var(--indent));
 }
 
+ol[data-digits='3'] {
+  margin-inline-start: 1ch;
+}
+
+ol:is([data-digits='4'], [data-digits='5']) {
+  margin-inline-start: 3ch;
+}
+
 ul[data-marker='1'] {
   list-style-type: circle;
 }
@@ -200,6 +208,9 @@ pre[data-group-end],
 
 /* Inline content */
 
+/* Another face, size or baseline would make its line taller than --line. */
+b,
+i,
 code,
 sub,
 sup {
@@ -225,14 +236,8 @@ img {
   vertical-align: top;
 }
 
-img:not([src]) {
-  overflow: hidden;
+img[data-pending] {
   background: var(--code-background);
-}
-
-img:not([src], [height]) {
-  min-width: var(--line);
-  min-height: var(--line);
 }
 
 [data-ruled] img {

@@ -2,6 +2,14 @@ import {decodeBase64} from '../../../utils/bytes';
 import {getMediaId} from '../model/images';
 import {content, scroller} from './elements';
 
+/** Without a src, a browser draws a broken image and picks its size. */
+const BLANK_IMAGE_URL = URL.createObjectURL(
+  new Blob(
+    ['<svg xmlns="http://www.w3.org/2000/svg" width="48" height="48"/>'],
+    {type: 'image/svg+xml'},
+  ),
+);
+
 /** The blob URL of each image shown so far; null until its data arrives. */
 const urlsByMediaId = new Map();
 let missingMediaIds = [];
@@ -22,21 +30,24 @@ export function alignImagesToLines() {
   });
 }
 
+function showImageUrl(element, url) {
+  element.src = url ?? BLANK_IMAGE_URL;
+  element.toggleAttribute('data-pending', url === null);
+}
+
 /** Moves the `media:ID` of an inert img to data-src and shows its data. */
 export function prepareImage(element) {
   const src = element.getAttribute('src');
   const mediaId = getMediaId(src);
   element.dataset.src = src;
-  element.removeAttribute('src');
   if (element.width && element.height) {
     element.style.aspectRatio = `${element.width} / ${element.height}`;
   }
   if (!urlsByMediaId.has(mediaId)) {
     urlsByMediaId.set(mediaId, null);
     missingMediaIds.push(mediaId);
-  } else if (urlsByMediaId.get(mediaId)) {
-    element.src = urlsByMediaId.get(mediaId);
   }
+  showImageUrl(element, urlsByMediaId.get(mediaId));
 }
 
 /** Returns the ids of the images first shown since the last call. */
@@ -56,7 +67,7 @@ export function setImageData({mediaId, mime, dataBase64}) {
   urlsByMediaId.set(mediaId, url);
   for (const element of content.querySelectorAll('img[data-src]')) {
     if (getMediaId(element.dataset.src) === mediaId) {
-      element.src = url;
+      showImageUrl(element, url);
     }
   }
 }

@@ -1,16 +1,18 @@
+import {getParagraphText} from '../../../formats/html/paragraph';
 import {serializeRuns} from '../../../formats/html/serialize_runs';
+import {getTextDirection} from '../../../utils/text_direction';
 import {getGroupTag} from '../model/nesting';
 import {parseInertHtml} from './elements';
 import {prepareImage} from './images';
 
 /** The number of bullet and numbering styles in editor.css. */
 const MARKER_STYLE_COUNT = 3;
-const LETTER = /\p{L}/u;
 const TEXT_TAGS = {text: 'p', codeBlock: 'pre'};
 
 /**
  * @typedef {object} ParagraphView
  * @property {Paragraph} paragraph
+ * @property {?string} direction That of its text: 'ltr', 'rtl' or null.
  * @property {Element} textElement The p, li or pre that holds the runs.
  * @property {Element} element textElement, or the list or quote around it. Each
  *   paragraph has its own, so changing one never rebuilds its neighbours.
@@ -25,13 +27,10 @@ function wrapElement(element, tag) {
 /** Records a paragraph that the view's DOM shows already. */
 export function setViewParagraph(view, paragraph) {
   view.paragraph = paragraph;
-  // With no letter, dir="auto" is left to right in any interface language.
-  const direction = paragraph.runs.some(run => LETTER.test(run.text ?? ''))
-    ? 'auto'
-    : '';
-  if (view.element.dir !== direction) {
-    view.element.dir = direction;
-  }
+  view.direction =
+    paragraph.format.kind === 'codeBlock'
+      ? 'ltr'
+      : getTextDirection(getParagraphText(paragraph));
 }
 
 /** Returns a ParagraphView. */
