@@ -49,9 +49,12 @@ export function foldText(text) {
   return text.toLowerCase().replace(FOLDABLE_CHARACTER, foldCharacter);
 }
 
-/** Returns a function that maps ascending indexes of foldText(text) to indexes of text. */
-export function createIndexMapper(text) {
-  const ignoredMatches = [...text.matchAll(IGNORED_CHARACTER)];
+/** Returns a function that maps ascending indexes of foldedText to indexes of text. */
+export function createIndexMapper(text, foldedText) {
+  const ignoredMatches =
+    text.length > foldedText.length
+      ? [...text.matchAll(IGNORED_CHARACTER)]
+      : [];
   let ignoredCount = 0;
 
   return function mapIndex(foldedIndex) {
@@ -73,7 +76,7 @@ export function findMatchRanges(text, query) {
     return [];
   }
   const foldedText = foldText(text);
-  const mapIndex = createIndexMapper(text);
+  const mapIndex = createIndexMapper(text, foldedText);
   const ranges = [];
   let startIndex = foldedText.indexOf(foldedQuery);
   while (startIndex !== -1) {

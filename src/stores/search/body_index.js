@@ -2,14 +2,14 @@ import {getPlainText} from '../../formats/html/plain_text';
 import {indexById} from '../../utils/record_index';
 import {foldText} from '../../utils/text_search';
 import {createTimeSlicer} from '../../utils/time_slice';
-import {createSignatureIndex} from './signature_index';
+import {createTextIndex} from './text_index';
 
 const MAX_BATCH_RECORD_COUNT = 200;
 const MAX_BATCH_CHARACTER_COUNT = 500000;
 
 const EMPTY_BODY = {
   bodyId: null,
-  textId: 0,
+  textId: -1,
   text: '',
   foldedText: '',
   isUnreadable: false,
@@ -38,8 +38,7 @@ function splitIntoBatches(records) {
  */
 export function createBodyIndex(readBodies) {
   const bodiesByRecordId = new Map();
-  const signatureIndex = createSignatureIndex();
-  let lastTextId = EMPTY_BODY.textId;
+  const textIndex = createTextIndex();
 
   /** Returns EMPTY_BODY if record is not indexed. */
   function getBody(record) {
@@ -72,14 +71,20 @@ export function createBodyIndex(readBodies) {
     }
   }
 
+  function removeBody(recordId) {
+    if (bodiesByRecordId.has(recordId)) {
+      textIndex.releaseText(bodiesByRecordId.get(recordId).textId);
+      bodiesByRecordId.delete(recordId);
+    }
+  }
+
   function putBody(record, html) {
     const text = getPlainText(html ?? '');
     const foldedText = foldText(text);
-    const textId = getBody(record).textId || ++lastTextId;
-    signatureIndex.addText(textId, foldedText);
+    removeBody(record.id);
     bodiesByRecordId.set(record.id, {
       bodyId: record.bodyId,
-      textId,
+      textId: textIndex.addText(foldedText),
       text,
       foldedText,
       isUnreadable: html === null,
@@ -90,7 +95,7 @@ export function createBodyIndex(readBodies) {
     const recordsById = indexById(records);
     for (const recordId of bodiesByRecordId.keys()) {
       if (!recordsById.has(recordId)) {
-        bodiesByRecordId.delete(recordId);
+        removeBody(recordId);
       }
     }
   }
@@ -120,7 +125,7 @@ export function createBodyIndex(readBodies) {
   return {
     getBody,
     isUnreadable,
-    flagCandidates: signatureIndex.flagCandidates,
+    flagMatches: textIndex.flagMatches,
     updateBodies,
   };
 }

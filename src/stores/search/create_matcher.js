@@ -1,3 +1,5 @@
+import {createSubstringTable} from './substring_table';
+
 /**
  * Returns matchEntries({terms, phrase}), which returns the entries that have
  * every term in their title, body or attachment names: first title matches, then
@@ -8,42 +10,46 @@ export function createMatcher(entries, bodyIndex) {
   const bodies = entries.map(entry => bodyIndex.getBody(entry.record));
   const texts = bodies.map(body => body.foldedText);
   const textIds = bodies.map(body => body.textId);
-  const titles = entries.map(entry => entry.foldedTitle);
-  const names = entries.map(entry => entry.foldedNames);
   const allIndexes = [...entries.keys()];
+  const titleTable = createSubstringTable();
+  const attachmentTable = createSubstringTable();
+  entries.forEach(({foldedTitle, attachments}, index) => {
+    titleTable.addValue(foldedTitle, index);
+    attachments.forEach(({foldedText}) =>
+      attachmentTable.addValue(foldedText, index),
+    );
+  });
 
-  function findCandidates(terms) {
-    return terms.reduce((indexes, term) => {
-      const candidateFlags = bodyIndex.flagCandidates(term);
-      return indexes.filter(
-        index => candidateFlags[textIds[index]] || names[index].includes(term),
+  function findMatches(terms) {
+    const titleTermCounts = new Uint8Array(entries.length);
+    let matchIndexes = terms.length > 0 ? allIndexes : [];
+    for (const term of terms) {
+      const bodyFlags = bodyIndex.flagMatches(term);
+      const nameFlags = new Uint8Array(entries.length);
+      titleTable.findValues(term).forEach(index => {
+        nameFlags[index] = 1;
+        titleTermCounts[index] += 1;
+      });
+      attachmentTable.findValues(term).forEach(index => (nameFlags[index] = 1));
+      matchIndexes = matchIndexes.filter(
+        index => bodyFlags[textIds[index]] || nameFlags[index],
       );
-    }, allIndexes);
+    }
+    return {matchIndexes, titleTermCounts};
   }
 
   return function matchEntries({terms, phrase}) {
-    if (terms.length === 0) {
-      return [];
-    }
-    const isPhrase = phrase.includes(' ');
+    const {matchIndexes, titleTermCounts} = findMatches(terms);
+    const termCount = terms.length;
+    const hasSeveralWords = phrase.includes(' ');
     const titleMatches = [];
     const phraseMatches = [];
     const otherMatches = [];
 
-    findCandidates(terms).forEach(index => {
-      let isTitleMatch = true;
-      for (let termIndex = 0; termIndex < terms.length; termIndex++) {
-        const term = terms[termIndex];
-        if (!titles[index].includes(term)) {
-          isTitleMatch = false;
-          if (!texts[index].includes(term) && !names[index].includes(term)) {
-            return;
-          }
-        }
-      }
-      if (isTitleMatch) {
+    matchIndexes.forEach(index => {
+      if (titleTermCounts[index] === termCount) {
         titleMatches.push(entries[index]);
-      } else if (isPhrase && texts[index].includes(phrase)) {
+      } else if (hasSeveralWords && texts[index].includes(phrase)) {
         phraseMatches.push(entries[index]);
       } else {
         otherMatches.push(entries[index]);

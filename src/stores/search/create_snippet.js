@@ -28,7 +28,7 @@ export function createSnippet({text, foldedText}, foldedPatterns) {
     return null;
   }
   const foldedIndex = foldedText.indexOf(pattern);
-  const mapIndex = createIndexMapper(text);
+  const mapIndex = createIndexMapper(text, foldedText);
   const matchStart = mapIndex(foldedIndex);
   const matchEnd = mapIndex(foldedIndex + pattern.length);
 

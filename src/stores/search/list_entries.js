@@ -12,12 +12,10 @@ const indexAttachment = memoizeWeakly(({ownerId, fileName}) => {
   return {ownerId, text, foldedText: foldText(text)};
 });
 
-const appendName = (names, attachment) => `${names}\n${attachment.foldedText}`;
-
 /**
- * Returns {collectionName, record, attachments, foldedTitle, foldedNames} for
- * each live item, chapter and page; foldedNames has the title and the attachment
- * names. The latest item is first, and a book's content follows in reading order.
+ * Returns {collectionName, record, foldedTitle, attachments} for each live item,
+ * chapter and page. The latest item is first, and a book's content follows it in
+ * reading order.
  */
 export function listEntries({bookStore, libraryStore}) {
   const attachmentsByOwnerId = groupByField(
@@ -33,15 +31,11 @@ export function listEntries({bookStore, libraryStore}) {
   const entries = [];
 
   function addEntry(collectionName, record) {
-    const attachments = attachmentsByOwnerId.get(record.id) ?? NO_ATTACHMENTS;
-    const foldedTitle = foldTitle(record);
-    const foldedNames = attachments.reduce(appendName, foldedTitle);
     entries.push({
       collectionName,
       record,
-      attachments,
-      foldedTitle,
-      foldedNames,
+      foldedTitle: foldTitle(record),
+      attachments: attachmentsByOwnerId.get(record.id) ?? NO_ATTACHMENTS,
     });
   }
 
