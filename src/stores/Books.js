@@ -8,6 +8,7 @@ import {
   createPageRecord,
   normalizeTitle,
 } from './library/create_records';
+import {removeFromOutline} from './trash/outline_position';
 
 /** Returns siblings with record at index, or last if index is past the end. */
 function insertSibling(siblings, record, index) {
@@ -125,9 +126,8 @@ export const BookStore = types
         return library.commit(changes => {
           const page = requireLiveRecord('pages', pageId);
           if (page.chapterId !== chapterId) {
-            const siblings = library.getPages(page.chapterId);
-            const remainingPages = siblings.filter(({id}) => id !== pageId);
-            putSiblings(library, changes, 'pages', remainingPages);
+            const entry = {collectionName: 'pages', record: page};
+            removeFromOutline(library, changes, entry);
           }
           return putPage(changes, {...page, chapterId}, index);
         });

@@ -1,6 +1,6 @@
 import {AppError} from './errors';
 
-const GROUP_SEPARATOR = /[\s,.'’٬](?=\d{3})/g;
+const GROUP_SEPARATOR = /[\s,.'’٬](?=\d{3}\b)/g;
 
 /** Arabic, Persian and full-width digits. Each set starts at a multiple of 16. */
 const NATIVE_DIGIT = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
