@@ -80,6 +80,21 @@ function checkIdentity(project, info) {
   assert.equal(getSetting('TARGETED_DEVICE_FAMILY'), '1,2');
 }
 
+/** A second scene would start a second writer of the library. */
+function checkScene(project, {UIApplicationSceneManifest: manifest}) {
+  assert.equal(manifest.UIApplicationSupportsMultipleScenes, false);
+  const [{UISceneDelegateClassName: qualifiedName}] =
+    manifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const fileName = `${qualifiedName.split('.').pop()}.swift`;
+  const {files} = project.pbxSourcesBuildPhaseObj(
+    project.getFirstTarget().uuid,
+  );
+  assert.ok(
+    files.some(file => file.comment === `${fileName} in Sources`),
+    `${fileName} is not compiled`,
+  );
+}
+
 function checkLanguages(project, info) {
   const {knownRegions} = project.getFirstProject().firstProject;
   assert.deepEqual(knownRegions.map(removeQuotes).sort(), [
@@ -147,6 +162,7 @@ function checkIosProject() {
 
   checkIdentity(project, info);
   checkFileReferences(project, info);
+  checkScene(project, info);
   checkLanguages(project, info);
   checkImages(info);
   checkPrivacy();
