@@ -56,6 +56,13 @@ it("maps SQLite's full-disk error to StorageFullError", async () => {
   );
 });
 
+it('writes nothing if one value is too large to read back', async () => {
+  const writePromise = keyValueStore.setMany({a: '1', b: '字'.repeat(700000)});
+
+  await expect(writePromise).rejects.toThrow('The value of b exceeds');
+  expect(storage.setMany).not.toHaveBeenCalled();
+});
+
 it('rejects a failed read instead of reporting a missing key', async () => {
   storage.getMany.mockRejectedValue(new Error('Row too big'));
 

@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {assertValueSizes} from '../utils/assert_value_sizes';
 import {createTaskQueue} from '../utils/task_queue';
 import {detectFullDisk} from './detect_full_disk';
 
@@ -17,7 +18,10 @@ export const keyValueStore = {
   },
 
   /** Writes all of valuesByKey in one transaction. */
-  setMany: valuesByKey => enqueueWrite(() => storage.setMany(valuesByKey)),
+  async setMany(valuesByKey) {
+    assertValueSizes(valuesByKey);
+    await enqueueWrite(() => storage.setMany(valuesByKey));
+  },
 
   removeMany: keys => enqueueWrite(() => storage.removeMany(keys)),
 

@@ -3,7 +3,10 @@ import {fileSystem} from './file_system';
 import {convertPathToUri} from './file_uri';
 
 export const shareSheet = {
-  /** On Android, true means only that the user chose a target. */
+  /**
+   * Resolves with whether the target confirmed the share. Many Android targets
+   * never do, so false does not mean that the file is unused.
+   */
   async shareFile({path, mime}) {
     // For any other path, Android's FileProvider would silently share nothing.
     if (!path.startsWith(`${fileSystem.temporaryDirectory}/`)) {
