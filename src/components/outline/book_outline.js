@@ -6,12 +6,14 @@ import {OutlineContext} from './outline_context';
 import {OutlineHeader} from './outline_header';
 import {OutlineList} from './outline_list';
 import {useCollapsedChapters} from './use_collapsed_chapters';
+import {useHeaderTitle} from './use_header_title';
 import {useRowHighlight} from './use_row_highlight';
 
 /** Holds the view state that a book's header, rows and menu share. */
 export function BookOutline({book, sections, initialChapterId, isNew}) {
   const navigation = useNavigation();
   const listRef = useRef(null);
+  const handleScroll = useHeaderTitle(book);
   const {collapsedIds, toggleChapter, expandChapter, isAnyExpanded, toggleAll} =
     useCollapsedChapters(sections, initialChapterId);
   const rows = useMemo(
@@ -65,6 +67,7 @@ export function BookOutline({book, sections, initialChapterId, isNew}) {
         header={<OutlineHeader book={book} isNew={isNew} />}
         highlightedKey={highlightedKey}
         onLoad={handleListLoad}
+        onScroll={handleScroll}
       />
     </OutlineContext>
   );

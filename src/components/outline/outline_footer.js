@@ -13,15 +13,17 @@ export function OutlineFooter() {
   const {sections} = useOutline();
   const columnStyle = useColumnStyle();
   const addChapter = useAddChapter();
+  const isEmpty = sections.length === 0;
   const addButton = (
     <Button
+      variant={isEmpty ? 'primary' : 'secondary'}
       icon={PlusIcon}
       label={t('outline.addChapter')}
       onPress={() => addChapter()}
     />
   );
 
-  return sections.length === 0 ? (
+  return isEmpty ? (
     <EmptyState
       icon={ICONS_BY_KIND.chapter}
       title={t('outline.emptyTitle')}
@@ -33,4 +35,7 @@ export function OutlineFooter() {
   );
 }
 
-const styles = StyleSheet.create({footer: {paddingBottom: 36, paddingTop: 12}});
+const styles = StyleSheet.create({
+  // The button scrolls clear of the undo bar.
+  footer: {paddingBottom: 80, paddingTop: 12},
+});
