@@ -1,21 +1,20 @@
 import sumBy from 'lodash/sumBy';
 import {createSharedFilePath} from '../../storage/temporary_files';
-import {encodeBase64} from '../../utils/bytes';
-import {createBufferedWriter} from './buffered_writer';
+import {createChunkWriter} from './chunk_writer';
 import {writeDocx} from './docx/write_docx';
 import {writeEpub} from './epub/write_epub';
 import {writeMarkdown, writeMarkdownArchive} from './markdown/write_markdown';
 import {writePdf} from './pdf/write_pdf';
 
-/** Adapts a writer that takes a buffered writer into one that takes a path. */
+/** Adapts a writer that takes a chunk writer into one that takes a path. */
 function streamToFile(writeContent) {
   return async function writeFile(path, context) {
-    const output = createBufferedWriter(async chunk => {
-      await context.fileSystem.appendBase64(path, encodeBase64(chunk));
+    const output = createChunkWriter(async chunk => {
+      await context.fileSystem.appendBase64(path, chunk);
       await context.reportProgress();
     });
     await writeContent(output, context);
-    await output.flush();
+    await output.flushText();
   };
 }
 

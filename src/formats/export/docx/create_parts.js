@@ -11,6 +11,7 @@ import {unzipSync} from 'fflate';
 import {decodeBase64} from '../../../utils/bytes';
 import {isRightToLeftText} from '../text_direction';
 import {createStyles} from './create_styles';
+import {NUMBERING_PART} from './numbering';
 import {convertToTwips} from './units';
 
 /** The font option of each face, in the order in which docx numbers the font parts. */
@@ -67,8 +68,9 @@ function createSection({manuscript, pageLayout}) {
 }
 
 /**
- * Builds a Word file with an empty body. Returns `parts`, the bytes of each
- * part by name, and `fontTails`, the base64 data that completes each font part.
+ * Builds a Word file with an empty body and an empty numbering part. Returns
+ * `parts`, the bytes of each part by name, and `fontTails`, the base64 data that
+ * completes each font part.
  */
 export async function createParts(context) {
   const {font} = context.typography;
@@ -86,8 +88,10 @@ export async function createParts(context) {
     fonts: faces.length > 0 ? [{name: font.family, ...fontHeads}] : [],
     sections: [createSection(context)],
   });
+  const overrides = [{path: NUMBERING_PART, data: ''}];
+  const zipBuffer = await Packer.toArrayBuffer(document, false, overrides);
   return {
-    parts: unzipSync(new Uint8Array(await Packer.toArrayBuffer(document))),
+    parts: unzipSync(new Uint8Array(zipBuffer)),
     fontTails: new Map(faces.map(face => [face.partName, face.tailBase64])),
   };
 }

@@ -1,6 +1,8 @@
 import range from 'lodash/range';
 import {LIST_INDENT, convertToTwips} from './units';
 
+export const NUMBERING_PART = 'word/numbering.xml';
+
 const LEVEL_COUNT = 9;
 
 /** Markers alternate by level, as in the editor. */

@@ -1,15 +1,14 @@
 import {decodeUtf8, encodeUtf8} from '../../../utils/bytes';
-import {addImageEntries} from '../add_image_entries';
 import {visitBlocks} from '../visit_blocks';
-import {createZipWriter} from '../zip_writer';
+import {addImageEntries} from '../zip/add_image_entries';
+import {createZipWriter} from '../zip/zip_writer';
 import {createParts} from './create_parts';
-import {createNumbering} from './numbering';
+import {NUMBERING_PART, createNumbering} from './numbering';
 import {createRelationships} from './relationships';
 import {renderBlock} from './render_block';
 
 const CONTENT_TYPES_PART = '[Content_Types].xml';
 const DOCUMENT_PART = 'word/document.xml';
-const NUMBERING_PART = 'word/numbering.xml';
 const RELATIONSHIPS_PART = 'word/_rels/document.xml.rels';
 
 /** docx declares the other image types. */
@@ -48,7 +47,7 @@ export async function writeDocx(output, context) {
   const relationships = createRelationships();
   const numbering = createNumbering();
   const body = {relationships, numbering, pageLayout: context.pageLayout};
-  const zip = createZipWriter(output);
+  const zip = createZipWriter(output, context);
 
   await zip.addTextEntry(
     CONTENT_TYPES_PART,

@@ -1,5 +1,4 @@
 import {DEFAULT_SETTINGS} from '../../../utils/settings';
-import {addImageEntries} from '../add_image_entries';
 import {visitBlocks} from '../visit_blocks';
 import {
   createFontFaceRule,
@@ -8,7 +7,8 @@ import {
 } from '../xhtml/create_stylesheet';
 import {renderBlock} from '../xhtml/render_block';
 import {renderImageElement} from '../xhtml/render_image_element';
-import {createZipWriter} from '../zip_writer';
+import {addImageEntries} from '../zip/add_image_entries';
+import {createZipWriter} from '../zip/zip_writer';
 import {
   getFallbackPath,
   renderFallback,
@@ -76,9 +76,9 @@ async function writeSection(entry, section, context) {
 
 export async function writeEpub(output, context) {
   const {manuscript, typography} = context;
-  const zip = createZipWriter(output);
+  const zip = createZipWriter(output, context);
 
-  await zip.addTextEntry('mimetype', 'application/epub+zip', {isStored: true});
+  await zip.addTextEntry('mimetype', 'application/epub+zip');
   await zip.addTextEntry('META-INF/container.xml', CONTAINER_XML);
   await zip.addTextEntry('EPUB/package.opf', renderPackage(context));
   await zip.addTextEntry('EPUB/nav.xhtml', renderNavigation(manuscript));

@@ -2,9 +2,9 @@ import {gfmStrikethroughToMarkdown} from 'mdast-util-gfm-strikethrough';
 import {gfmTaskListItemToMarkdown} from 'mdast-util-gfm-task-list-item';
 import {toMarkdown} from 'mdast-util-to-markdown';
 import {createSafeFileName} from '../../../utils/file_name';
-import {addImageEntries} from '../add_image_entries';
 import {visitBlocks} from '../visit_blocks';
-import {createZipWriter} from '../zip_writer';
+import {addImageEntries} from '../zip/add_image_entries';
+import {createZipWriter} from '../zip/zip_writer';
 import {convertBlock} from './convert_block';
 
 const OPTIONS = {
@@ -34,7 +34,7 @@ export async function writeMarkdown(output, context) {
 
 /** Writes a ZIP archive of the Markdown file and its images directory. */
 export async function writeMarkdownArchive(output, context) {
-  const zip = createZipWriter(output);
+  const zip = createZipWriter(output, context);
   const fileName = createSafeFileName(context.manuscript.baseName, 'md');
   await zip.addEntry(fileName, entry => writeMarkdown(entry, context));
   await addImageEntries(zip, 'images', context);

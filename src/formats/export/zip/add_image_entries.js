@@ -1,4 +1,4 @@
-import {CHUNK_BYTES} from './buffered_writer';
+import {CHUNK_BYTES} from '../chunk_writer';
 
 /** Copies the manuscript's image files into directory of zip, a chunk at a time. */
 export async function addImageEntries(zip, directory, context) {

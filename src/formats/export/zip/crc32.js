@@ -1,0 +1,99 @@
+/**
+ * The CRC-32 of base64 data, without decoding it. Files are read and written as
+ * base64, and an interpreter takes three times as long to decode data and
+ * checksum it byte by byte.
+ *
+ * A CRC is linear: the state after a block is the XOR of what each byte of the
+ * previous state, and each pair of characters, would produce if the rest were
+ * zero. Those contributions are precomputed.
+ */
+import times from 'lodash/times';
+import {decodeBase64, encodeUtf8} from '../../../utils/bytes';
+
+/* eslint-disable no-bitwise -- A CRC is arithmetic on bits. */
+
+const POLYNOMIAL = 0xedb88320;
+const ALPHABET =
+  'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/';
+const BLOCK_LENGTH = 16;
+const ZERO_BLOCK = 'A'.repeat(BLOCK_LENGTH);
+
+const createByteTable = getEntry => Int32Array.from(times(256, getEntry));
+
+const BYTE_TABLE = createByteTable(byte => {
+  let state = byte;
+  for (let bitIndex = 0; bitIndex < 8; bitIndex++) {
+    state = (state >>> 1) ^ (state & 1 ? POLYNOMIAL : 0);
+  }
+  return state;
+});
+
+function addBytes(initialState, bytes) {
+  return bytes.reduce(
+    (state, byte) => BYTE_TABLE[(state ^ byte) & 0xff] ^ (state >>> 8),
+    initialState,
+  );
+}
+
+function createStateTable(byteIndex) {
+  const zeroBytes = decodeBase64(ZERO_BLOCK);
+  return createByteTable(byte => addBytes(byte << (8 * byteIndex), zeroBytes));
+}
+
+function listContributions(characterIndex) {
+  return Array.from(ALPHABET, character => {
+    const block =
+      ZERO_BLOCK.slice(0, characterIndex) +
+      character +
+      ZERO_BLOCK.slice(characterIndex + 1);
+    const state = addBytes(0, decodeBase64(block));
+    return {code: character.charCodeAt(0), state};
+  });
+}
+
+/** The table's index is two ASCII codes as one little-endian integer. */
+function createPairTable(pairIndex) {
+  const table = new Int32Array(0x8000);
+  const secondContributions = listContributions(2 * pairIndex + 1);
+  for (const first of listContributions(2 * pairIndex)) {
+    for (const second of secondContributions) {
+      table[first.code | (second.code << 8)] = first.state ^ second.state;
+    }
+  }
+  return table;
+}
+
+const STATE_TABLES = times(4, createStateTable);
+const PAIR_TABLES = times(BLOCK_LENGTH / 2, createPairTable);
+
+function addBlocks(initialState, base64) {
+  const [state0, state1, state2, state3] = STATE_TABLES;
+  const [pair0, pair1, pair2, pair3, pair4, pair5, pair6, pair7] = PAIR_TABLES;
+  const pairs = new Uint16Array(encodeUtf8(base64).slice().buffer);
+  const pairCount = pairs.length;
+  let state = initialState;
+  for (let index = 0; index < pairCount; index += 8) {
+    state =
+      state0[state & 0xff] ^
+      state1[(state >> 8) & 0xff] ^
+      state2[(state >> 16) & 0xff] ^
+      state3[state >>> 24] ^
+      pair0[pairs[index]] ^
+      pair1[pairs[index + 1]] ^
+      pair2[pairs[index + 2]] ^
+      pair3[pairs[index + 3]] ^
+      pair4[pairs[index + 4]] ^
+      pair5[pairs[index + 5]] ^
+      pair6[pairs[index + 6]] ^
+      pair7[pairs[index + 7]];
+  }
+  return state;
+}
+
+/** Returns the CRC-32 of the data that gave crc, followed by base64. Start with crc 0. */
+export function updateCrc32(crc, base64) {
+  // The last block may be short or padded, so it is decoded.
+  const tailLength = base64.length % BLOCK_LENGTH || BLOCK_LENGTH;
+  const state = addBlocks(~crc, base64.slice(0, -tailLength));
+  return ~addBytes(state, decodeBase64(base64.slice(-tailLength))) >>> 0;
+}
