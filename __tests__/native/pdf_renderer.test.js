@@ -6,7 +6,7 @@ import {
   StorageFullError,
   TimeoutError,
 } from '../../src/utils/errors';
-import {createNativeError, mockDisk} from '../support/native_fs_mock';
+import {createNativeError, mockDisk, nativeFs} from '../support/native_fs_mock';
 
 jest.mock(
   '@dr.pogodin/react-native-fs',
@@ -63,7 +63,8 @@ it('rejects when the library resolves without a file on a full disk', async () =
   await expect(renderA4Page()).rejects.toThrow(StorageFullError);
 });
 
-it("maps the library's own timeout to TimeoutError", async () => {
+it("maps the library's own timeout to TimeoutError, also on a full disk", async () => {
+  mockDisk({freeSpace: 0});
   generatePDF.mockRejectedValue(createNativeError('PDF_CONVERSION_TIMEOUT'));
 
   await expect(renderA4Page()).rejects.toThrow(TimeoutError);
@@ -89,7 +90,7 @@ it('renders one document at a time', async () => {
   expect(generatePDF).toHaveBeenCalledTimes(2);
 });
 
-it('refuses 15 MiB of HTML on Android only', async () => {
+it('refuses 15 MiB of text on Android only', async () => {
   const result = await renderA4Page('a'.repeat(15 * 2 ** 20)).catch(
     error => error,
   );
@@ -98,3 +99,41 @@ it('refuses 15 MiB of HTML on Android only', async () => {
     Platform.select({ios: PDF_PATH, android: expect.any(FileTooLargeError)}),
   );
 });
+
+if (Platform.OS === 'android') {
+  describe('a document whose data: URIs exceed 15 MiB', () => {
+    const directory = '/app/tmp/pdf_resources';
+    const photoBase64 = 'AAAA'.repeat(4 * 2 ** 20);
+    const text = '<p>src=&quot;data:image/png;base64,AQID&quot;</p>';
+    const html = `<style>url("data:font/ttf;base64,AQID")</style><img src="data:image/jpeg;base64,${photoBase64}">${text}`;
+
+    it('has its fonts and images written to files', async () => {
+      await renderA4Page(html);
+
+      expect(nativeFs.writeFile.mock.calls).toEqual([
+        [`${directory}/resource-1`, 'AQID', 'base64'],
+        [`${directory}/resource-2`, photoBase64, 'base64'],
+      ]);
+    });
+
+    it('refers to those files and keeps its text', async () => {
+      await renderA4Page(html);
+
+      expect(generatePDF.mock.lastCall[0]).toMatchObject({
+        baseURL: `file://${directory}/`,
+        html: expect.stringContaining(
+          `<style>url("resource-1")</style><img src="resource-2">${text}`,
+        ),
+      });
+    });
+
+    it('has those files removed after a failure', async () => {
+      mockDisk({sizesByPath: {[directory]: 0}});
+      generatePDF.mockRejectedValue(createNativeError('PDF_WRITE_FAILED'));
+
+      await expect(renderA4Page(html)).rejects.toThrow();
+
+      expect(nativeFs.unlink).toHaveBeenCalledWith(directory);
+    });
+  });
+}

@@ -1,3 +1,5 @@
+import {Buffer} from 'node:buffer';
+
 /** One 16 x 12 picture in each supported format. */
 export const IMAGE_FILES = {
   png: {
@@ -25,6 +27,23 @@ export const IMAGE_FILES = {
       'UklGRkwAAABXRUJQVlA4IEAAAAAQAgCdASoQAAwAAgA0JagCdLoAAv35+GIwAP7vw76bqFehyM581/sl89/o5Ms3U+5k9/26+3v7OTFR7A+jChwA',
   },
 };
+
+/** Returns the JPEG picture with an Exif segment that holds the TIFF data tiffHex. */
+export function createExifImageFile(tiffHex) {
+  const payload = Buffer.concat([
+    Buffer.from('Exif\0\0'),
+    Buffer.from(tiffHex.replaceAll(' ', ''), 'hex'),
+  ]);
+  const header = Buffer.from('ffd8ffe10000', 'hex');
+  header.writeUInt16BE(payload.length + 2, 4);
+  const jpeg = Buffer.from(IMAGE_FILES.jpeg.dataBase64, 'base64');
+  const bytes = Buffer.concat([header, payload, jpeg.subarray(2)]);
+  return {...IMAGE_FILES.jpeg, dataBase64: bytes.toString('base64')};
+}
+
+/** Big-endian TIFF data whose orientation is 6, a clockwise quarter turn. */
+export const PORTRAIT_TIFF_HEX =
+  '4d4d002a 00000008 0001 0112 0003 00000001 00060000';
 
 export const ATTACHMENT_FILE = {
   kind: 'attachment',

@@ -1,4 +1,3 @@
-import {unzipSync} from 'fflate';
 import {createExportLabels} from '../../src/components/export/export_labels';
 import {normalizeHtml} from '../../src/formats/html/normalize_html';
 import {createI18n} from '../../src/locales/create_i18n';
@@ -8,10 +7,10 @@ import {
   createNoteRecord,
   createPageRecord,
 } from '../../src/stores/library/create_records';
-import {decodeUtf8} from '../../src/utils/bytes';
 import {createTestStore} from './create_test_store';
 import {addMedia} from './library_builders';
 
+export const EXPORT_FORMATS = ['docx', 'pdf', 'epub', 'markdown'];
 export const EXPORT_LABELS = createExportLabels(createI18n().t);
 
 /** files maps a media id to {fileName, mime, dataBase64, kind}. */
@@ -76,7 +75,7 @@ export async function addItem(rootStore, input) {
   return note.id;
 }
 
-/** Returns the result of exportItem with the file's `bytes`, and for a PDF its `printRequest`. */
+/** Returns the result of exportItem with `format`, `bytes`, and for a PDF its `printRequest`. */
 export async function exportFile({exportStore, services}, request) {
   const result = await exportStore.exportItem({
     labels: EXPORT_LABELS,
@@ -84,23 +83,16 @@ export async function exportFile({exportStore, services}, request) {
   });
   return {
     ...result,
+    format: request.format,
     bytes: services.fileSystem.readBytes(result.path),
     printRequest: services.pdfRenderer.renderedDocuments.at(-1),
   };
-}
-
-export async function exportToBytes(rootStore, request) {
-  return (await exportFile(rootStore, request)).bytes;
 }
 
 /** Adds input, as for addItem, to rootStore or a new store, and exports it. */
 export async function exportInput(input, format, rootStore) {
   const store = rootStore ?? (await createTestStore());
   return exportFile(store, {itemId: await addItem(store, input), format});
-}
-
-export function readZipText(bytes, entryName) {
-  return decodeUtf8(unzipSync(bytes)[entryName]);
 }
 
 /** Returns a new store whose writing font is a family of the fake catalog. */
