@@ -1,4 +1,6 @@
+import {FlashList} from '@shopify/flash-list';
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {getObserverTree} from 'mobx';
 import {AppState} from 'react-native';
 import {getMountedEditor} from '../../dev/fakeRichEditor';
 import {EditorCommand, EditorEvent} from '../../src/editor/protocol';
@@ -52,6 +54,33 @@ describe('saving', () => {
     });
 
     expect(await readStoredBody(rootStore, document)).toBe('<p>abc</p>');
+  });
+
+  it('saves at once an edit that arrives in the background', async () => {
+    const {rootStore, document} = await renderEditor();
+    AppState.currentState = 'background';
+
+    await editBody('<p>abc</p>');
+
+    AppState.currentState = 'active';
+    expect(await readStoredBody(rootStore, document)).toBe('<p>abc</p>');
+  });
+
+  it('neither sorts nor renders the list behind the editor', async () => {
+    const {rootStore, document} = await renderEditor({window: TABLET_WINDOW});
+    const getListProps = () =>
+      screen.UNSAFE_getAllByType(FlashList).map(list => list.props);
+    const [sidebarProps, libraryProps] = getListProps();
+
+    await editBody('<p>abc</p>');
+    await act(() => document.saveEdits());
+
+    expect(
+      getObserverTree(rootStore.libraryListStore, 'sortedItems').observers,
+    ).toBeUndefined();
+    expect(libraryProps.data).toMatchObject([{previewText: 'old'}]);
+    expect(getListProps()[0] === sidebarProps).toBe(true);
+    expect(getListProps()[1] === libraryProps).toBe(true);
   });
 
   it('loads the unsaved text into a new WebView when its process ends', async () => {

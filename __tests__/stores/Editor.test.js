@@ -8,10 +8,12 @@ import {
   openDraft,
   openNote,
   readStoredBody,
+  readVersionBodies,
   replaceBody,
 } from '../support/editor_builders';
 
-beforeEach(() => jest.useFakeTimers());
+// MobX State Tree settles each flow through queueMicrotask.
+beforeEach(() => jest.useFakeTimers({doNotFake: ['queueMicrotask']}));
 afterEach(() => jest.clearAllTimers());
 
 describe('a new note', () => {
@@ -68,8 +70,8 @@ describe('a new note', () => {
     await rootStore.editorStore.closeDocument(document);
 
     expect(rootStore.libraryStore.liveItems).toEqual([]);
-    expect(rootStore.libraryStore.getVersions(document.id)).toMatchObject([
-      {previewText: 'text'},
+    expect(await readVersionBodies(rootStore, document)).toEqual([
+      '<p>text</p>',
     ]);
   });
 

@@ -40,3 +40,11 @@ export async function readStoredBody({services}, {collectionName, id}) {
     libraryStore.requireRecord(collectionName, id).bodyId,
   );
 }
+
+/** Resolves to the body of each version of document, newest first. */
+export function readVersionBodies({historyStore}, document) {
+  const versions = historyStore.getVersions(document.id);
+  return Promise.all(
+    versions.map(version => historyStore.readVersionHtml(version)),
+  );
+}

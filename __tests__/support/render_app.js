@@ -5,7 +5,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import {BackHandler, Dimensions, View} from 'react-native';
+import {BackHandler, Dimensions} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {createFakeServices} from '../../dev/createFakeServices';
 import {FakeMenuView} from '../../dev/fakeMenuView';
@@ -24,7 +24,6 @@ const SAFE_AREA_METRICS = {
 const VIEWS = {
   MenuView: FakeMenuView,
   RichEditor: FakeRichEditor,
-  WebView: View,
 };
 
 let backHandlers = [];

@@ -16,15 +16,14 @@ function describeContent(t, countsByKind) {
 
 /**
  * Returns confirmDelete(collectionName, id), which asks the user and then moves
- * the record to Trash or deletes it. It resolves to false if the user cancels.
- * beforeDelete(choice), with choice 'trash' or 'delete', runs between the two steps.
+ * the record to Trash or deletes it.
  */
 export function useDeleteConfirmation() {
   const {t} = useTranslation();
   const {libraryStore, trashStore} = useStores();
   const {dialog, toast} = useServices();
 
-  return async function confirmDelete(collectionName, id, beforeDelete) {
+  return async function confirmDelete(collectionName, id) {
     const record = libraryStore.requireRecord(collectionName, id);
     const canMoveToTrash = record.deletedAt === null;
     const sentences = [
@@ -42,17 +41,11 @@ export function useDeleteConfirmation() {
         canMoveToTrash && {id: 'trash', label: t('trash.moveToTrash')},
       ].filter(Boolean),
     });
-    if (choice !== 'trash' && choice !== 'delete') {
-      return false;
-    }
-
-    await beforeDelete?.(choice);
     if (choice === 'trash') {
       await trashStore.moveToTrash(collectionName, id);
       toast.showToast(t('trash.moved'));
-    } else {
+    } else if (choice === 'delete') {
       await trashStore.deleteNow(collectionName, id);
     }
-    return true;
   };
 }

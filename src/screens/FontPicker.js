@@ -1,9 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ScreenList} from '../components/controls/screen_list';
 import {SearchField} from '../components/controls/search_field';
 import {FontCategoryFilter} from '../components/settings/font_category_filter';
 import {FontCell} from '../components/settings/font_cell';
@@ -11,7 +10,6 @@ import {FontListingStatus} from '../components/settings/font_listing_status';
 import {WritingSample} from '../components/settings/writing_sample';
 import {useStores} from '../components/store_context';
 import {useColumnStyle} from '../components/use_column_style';
-import {SCREEN_PADDING} from '../theme/tokens';
 import {SYSTEM_FONT_FAMILY} from '../utils/settings';
 
 const SYSTEM_FONT = {family: SYSTEM_FONT_FAMILY};
@@ -24,7 +22,6 @@ const renderFont = ({item}) => <FontCell metadata={item} />;
 export const FontPickerScreen = observer(function FontPickerScreen() {
   const {t} = useTranslation();
   const {fontStore} = useStores();
-  const insets = useSafeAreaInsets();
   const {height: windowHeight} = useWindowDimensions();
   const columnStyle = useColumnStyle();
   const listRef = useRef(null);
@@ -52,15 +49,11 @@ export const FontPickerScreen = observer(function FontPickerScreen() {
           onChangeText={query => updateFilter({query})}
         />
       </View>
-      <FlashList
+      <ScreenList
         ref={listRef}
         data={isFiltered ? families : [SYSTEM_FONT, ...families]}
         keyExtractor={({family}) => family}
         renderItem={renderFont}
-        contentContainerStyle={{paddingBottom: insets.bottom + SCREEN_PADDING}}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{disabled: true}}
         ListHeaderComponent={
           <View style={[columnStyle, styles.categories]}>
             <FontCategoryFilter

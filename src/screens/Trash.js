@@ -1,24 +1,21 @@
-import {FlashList} from '@shopify/flash-list';
 import Trash2Icon from 'lucide-react-native/icons/trash-2';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {TrashCell} from '../components/cells/trash_cell';
 import {AppText} from '../components/controls/app_text';
 import {Button} from '../components/controls/button';
 import {EmptyState} from '../components/controls/empty_state';
+import {ScreenList} from '../components/controls/screen_list';
 import {useStores} from '../components/store_context';
 import {useAction} from '../components/use_action';
 import {useColumnStyle} from '../components/use_column_style';
 import {useConfirmation} from '../components/use_confirmation';
-import {SCREEN_PADDING} from '../theme/tokens';
 import {TRASH_RETENTION_DAYS} from '../utils/limits';
 
 export const TrashScreen = observer(function TrashScreen() {
   const {t} = useTranslation();
   const {trashStore} = useStores();
-  const insets = useSafeAreaInsets();
   const columnStyle = useColumnStyle();
   const runAction = useAction();
   const confirmAction = useConfirmation();
@@ -50,11 +47,10 @@ export const TrashScreen = observer(function TrashScreen() {
   );
 
   return (
-    <FlashList
+    <ScreenList
       data={entries}
       keyExtractor={entry => entry.record.id}
       renderItem={({item}) => <TrashCell entry={item} />}
-      contentContainerStyle={{paddingBottom: insets.bottom + SCREEN_PADDING}}
       ListHeaderComponent={entries.length > 0 ? header : null}
       ListEmptyComponent={
         <EmptyState

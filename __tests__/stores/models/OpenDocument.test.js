@@ -5,6 +5,7 @@ import {
   openDocument,
   openNote,
   readStoredBody,
+  readVersionBodies,
   replaceBody,
 } from '../../support/editor_builders';
 import {
@@ -17,7 +18,8 @@ import {
   readStoredValues,
 } from '../../support/stored_state';
 
-beforeEach(() => jest.useFakeTimers());
+// MobX State Tree settles each flow through queueMicrotask.
+beforeEach(() => jest.useFakeTimers({doNotFake: ['queueMicrotask']}));
 afterEach(() => jest.clearAllTimers());
 
 describe('autosave', () => {
@@ -140,7 +142,7 @@ describe('a save', () => {
   });
 
   it('keeps the opened body as a version, also after a title-only save', async () => {
-    const {rootStore, note, document} = await openNote();
+    const {rootStore, document} = await openNote();
 
     document.setTitle('Harbour');
     await document.saveEdits();
@@ -149,8 +151,8 @@ describe('a save', () => {
       await document.saveEdits();
     }
 
-    expect(rootStore.libraryStore.getVersions(note.id)).toMatchObject([
-      {previewText: 'old'},
+    expect(await readVersionBodies(rootStore, document)).toEqual([
+      '<p>old</p>',
     ]);
   });
 });

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from './app_text';
 import {Button} from './button';
+import {LiveText} from './live_text';
 import {ProgressBar} from './progress_bar';
 
 /** Shows the progress of a running Job, with a button that cancels it. */
@@ -10,7 +10,7 @@ export const JobProgress = observer(function JobProgress({job, label}) {
   const {t} = useTranslation();
   return (
     <View style={styles.container}>
-      <AppText aria-live="polite">{label}</AppText>
+      <LiveText>{label}</LiveText>
       <ProgressBar label={label} progress={job.progress} />
       <Button
         variant="secondary"

@@ -2,11 +2,12 @@ import FileAlertIcon from 'lucide-react-native/icons/file-exclamation-point';
 import {observer} from 'mobx-react';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {EditorCommand} from '../../editor/protocol';
-import {useStyles, useTheme} from '../../theme/theme_context';
+import {useStyles} from '../../theme/theme_context';
 import {Button} from '../controls/button';
 import {EmptyState} from '../controls/empty_state';
+import {Spinner} from '../controls/spinner';
 import {useStores} from '../store_context';
 import {BodyEditor} from './body_editor';
 import {useEditor} from './editor_context';
@@ -25,7 +26,6 @@ export const DocumentBody = observer(function DocumentBody({editorRef}) {
   const {t} = useTranslation();
   const {editorStore} = useStores();
   const {document, sendCommand} = useEditor();
-  const {colors} = useTheme();
   const styles = useStyles(createStyles);
   const [readyCount, setReadyCount] = useState(0);
   const handleEvent = useEventHandler({
@@ -69,10 +69,7 @@ export const DocumentBody = observer(function DocumentBody({editorRef}) {
       {status === 'loading' && (
         <View style={[styles.cover, styles.centered]}>
           {document.record?.wordCount >= MIN_SPINNER_WORD_COUNT && (
-            <ActivityIndicator
-              aria-label={t('editor.loading')}
-              color={colors.secondaryText}
-            />
+            <Spinner label={t('editor.loading')} />
           )}
         </View>
       )}

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {AppState} from 'react-native';
 import {EditorCommand, EditorEvent} from '../../editor/protocol';
 import {useServices, useStores} from '../store_context';
 import {useAction} from '../use_action';
@@ -39,7 +40,15 @@ export function useEventHandler({onReady}) {
     }
   }
 
+  /** A keyboard can commit its last word after the autosave timer has been paused. */
+  async function saveIfInBackground() {
+    if (AppState.currentState === 'background') {
+      await editorStore.savePendingEdits();
+    }
+  }
+
   const answersByType = {
+    [EditorEvent.BLOCKS_CHANGED]: saveIfInBackground,
     [EditorEvent.READY]: onReady,
     [EditorEvent.BODY_LIMIT_REACHED]: () =>
       toast.showToast(t('errors.bodyTooLarge')),

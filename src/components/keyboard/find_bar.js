@@ -7,8 +7,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {EditorCommand} from '../../editor/protocol';
 import {useStyles} from '../../theme/theme_context';
-import {AppText} from '../controls/app_text';
 import {IconButton} from '../controls/icon_button';
+import {LiveText} from '../controls/live_text';
 import {useEditor} from '../editor/editor_context';
 import {useStores} from '../store_context';
 import {useBackHandler} from '../use_back_handler';
@@ -48,12 +48,12 @@ export const FindBar = observer(function FindBar({initialQuery, onClose}) {
           onChangeText={setQuery}
           onSubmitEditing={findNext}>
           {query !== '' && (
-            <AppText aria-live="polite" variant="caption" color="secondaryText">
+            <LiveText variant="caption" color="secondaryText">
               {t('editor.find.position', {
                 position: matchIndex + 1,
                 total: matchCount,
               })}
-            </AppText>
+            </LiveText>
           )}
         </FindField>
         <IconButton

@@ -1,13 +1,12 @@
-import {FlashList} from '@shopify/flash-list';
 import FolderOpenIcon from 'lucide-react-native/icons/folder-open';
 import NotebookPenIcon from 'lucide-react-native/icons/notebook-pen';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SCREEN_PADDING} from '../../theme/tokens';
 import {FolderCell} from '../cells/folder_cell';
 import {ItemCell} from '../cells/item_cell';
 import {EmptyState} from '../controls/empty_state';
+import {ScreenList} from '../controls/screen_list';
 import {useStores} from '../store_context';
 import {useFocusedValue} from '../use_focused_value';
 import {Breadcrumbs} from './breadcrumbs';
@@ -16,13 +15,9 @@ import {useCurrentTime} from './use_current_time';
 
 const getRowType = record => record.kind ?? 'folder';
 
-/** Otherwise a note that moves to the top is inserted above the viewport. */
-const SCROLL_ANCHORING = {disabled: true};
-
 export const LibraryList = observer(function LibraryList() {
   const {t} = useTranslation();
   const {libraryListStore} = useStores();
-  const insets = useSafeAreaInsets();
   const currentTime = useCurrentTime();
   const rows = useFocusedValue(() => libraryListStore.rows);
   const {currentFolderId} = libraryListStore;
@@ -36,17 +31,13 @@ export const LibraryList = observer(function LibraryList() {
     );
 
   return (
-    <FlashList
+    <ScreenList
       key={currentFolderId}
       data={rows}
       getItemType={getRowType}
       keyExtractor={record => record.id}
       renderItem={renderRow}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{
-        paddingBottom: insets.bottom + CREATE_BUTTON_SIZE + 2 * SCREEN_PADDING,
-      }}
+      bottomPadding={CREATE_BUTTON_SIZE + 2 * SCREEN_PADDING}
       ListHeaderComponent={<Breadcrumbs />}
       ListEmptyComponent={
         <EmptyState

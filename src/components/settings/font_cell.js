@@ -1,11 +1,11 @@
 import compact from 'lodash/compact';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {useTheme} from '../../theme/theme_context';
+import {StyleSheet, View} from 'react-native';
 import {findLanguage} from '../../utils/languages';
 import {SYSTEM_FONT_FAMILY} from '../../utils/settings';
 import {CheckmarkCell} from '../cells/checkmark_cell';
+import {Spinner} from '../controls/spinner';
 import {useStores} from '../store_context';
 import {useAction} from '../use_action';
 import {useColumnStyle} from '../use_column_style';
@@ -15,7 +15,6 @@ import {RemoveFontButton} from './remove_font_button';
 export const FontCell = observer(function FontCell({metadata}) {
   const {t} = useTranslation();
   const {fontStore, settingsStore} = useStores();
-  const {colors} = useTheme();
   const columnStyle = useColumnStyle();
   const runAction = useAction();
   const {family, category, subsets} = metadata;
@@ -42,9 +41,7 @@ export const FontCell = observer(function FontCell({metadata}) {
         isChecked={family === fontStore.activeFamily}
         style={styles.cell}
         onPress={() => runAction(() => fontStore.selectFont(family))}>
-        {isDownloading && (
-          <ActivityIndicator aria-hidden color={colors.accent} />
-        )}
+        {isDownloading && <Spinner />}
       </CheckmarkCell>
       {isDownloaded && <RemoveFontButton family={family} />}
     </View>

@@ -1,9 +1,9 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {useTheme} from '../../theme/theme_context';
-import {AppText} from '../controls/app_text';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../controls/button';
+import {LiveText} from '../controls/live_text';
+import {Spinner} from '../controls/spinner';
 import {useStores} from '../store_context';
 
 const MESSAGE_KEYS_BY_STATUS = {
@@ -19,7 +19,6 @@ export const FontListingStatus = observer(function FontListingStatus({
 }) {
   const {t} = useTranslation();
   const {fontStore} = useStores();
-  const {colors} = useTheme();
   const {listingStatus} = fontStore;
 
   if (listingStatus === 'loaded' && hasMatches) {
@@ -27,12 +26,10 @@ export const FontListingStatus = observer(function FontListingStatus({
   }
   return (
     <View style={styles.container}>
-      {listingStatus === 'loading' && (
-        <ActivityIndicator aria-hidden color={colors.accent} />
-      )}
-      <AppText aria-live="polite" color="secondaryText" style={styles.message}>
+      {listingStatus === 'loading' && <Spinner />}
+      <LiveText color="secondaryText" style={styles.message}>
         {t(MESSAGE_KEYS_BY_STATUS[listingStatus])}
-      </AppText>
+      </LiveText>
       {listingStatus === 'unreachable' && (
         <Button
           variant="secondary"

@@ -29,7 +29,9 @@ export function LinkSheet({payload}) {
   }
 
   return (
-    <Sheet title={t(payload.url ? 'editor.link.edit' : 'editor.link.add')}>
+    <Sheet
+      title={t(payload.url ? 'editor.link.edit' : 'editor.link.add')}
+      hasEdits={text !== payload.text || urlText !== (payload.url ?? '')}>
       <TextField
         enterKeyHint="next"
         submitBehavior="submit"

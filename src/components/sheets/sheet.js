@@ -1,14 +1,22 @@
 import XIcon from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import ActionSheet, {useSheetRef} from 'react-native-actions-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStyles, useTheme} from '../../theme/theme_context';
 import {SCREEN_PADDING, SCRIM_OPACITY} from '../../theme/tokens';
 import {AppText} from '../controls/app_text';
 import {IconButton} from '../controls/icon_button';
+import {useKeyboardVisible} from '../keyboard/use_keyboard_visible';
 
 const MAX_SHEET_WIDTH = 560;
+const MIN_TOP_MARGIN = 20;
 
 /**
  * Returns closeSheet(result) for the enclosing sheet. SheetManager.show resolves
@@ -19,13 +27,28 @@ export function useCloseSheet() {
   return result => sheetRef.current.hide(result);
 }
 
+/** Keeps the content below the status bar and above the keyboard. */
+function useFrameBounds() {
+  const insets = useSafeAreaInsets();
+  const {height} = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardVisible();
+  return {
+    maxHeight: height - insets.top - insets.bottom - MIN_TOP_MARGIN,
+    // Android reports the keyboard's height without the navigation bar.
+    paddingBottom:
+      Platform.OS === 'android' && isKeyboardVisible ? insets.bottom : 0,
+  };
+}
+
 /**
  * The frame of every registered sheet. children scroll unless isScrollable is
- * false, as for a sheet that contains its own list.
+ * false, as for a sheet that contains its own list. While it hasEdits, a tap
+ * outside does not close it.
  */
 export function Sheet({
   title,
   children,
+  hasEdits = false,
   isClosable = true,
   isScrollable = true,
   ...sheetProps
@@ -35,13 +58,14 @@ export function Sheet({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const width = Math.min(useWindowDimensions().width, MAX_SHEET_WIDTH);
+  const frameBounds = useFrameBounds();
   const closeSheet = useCloseSheet();
 
   return (
     <ActionSheet
       animated={!isMotionReduced}
       closeOnPressBack={isClosable}
-      closeOnTouchBackdrop={isClosable}
+      closeOnTouchBackdrop={isClosable && !hasEdits}
       backdropProps={{accessible: false, focusable: false}}
       containerStyle={{...styles.container, width}}
       defaultOverlayOpacity={SCRIM_OPACITY}
@@ -51,7 +75,7 @@ export function Sheet({
       safeAreaInsets={insets}
       testIDs={{backdrop: 'sheet-backdrop'}}
       {...sheetProps}>
-      <View testID="sheet" style={[styles.frame, {direction}]}>
+      <View testID="sheet" style={[styles.frame, frameBounds, {direction}]}>
         <View style={styles.header}>
           <AppText
             role="heading"

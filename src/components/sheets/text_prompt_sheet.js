@@ -25,7 +25,7 @@ export function TextPromptSheet({payload}) {
   }
 
   return (
-    <Sheet title={title}>
+    <Sheet title={title} hasEdits={text !== initialText}>
       <TextField
         autoFocus
         selectTextOnFocus

@@ -2,18 +2,11 @@
 import noop from 'lodash/noop';
 import {filetypemime} from 'magic-bytes.js';
 import {resolvePath} from '../../storage/media_files';
+import {assertFileSize} from '../../utils/assert_file_size';
 import {decodeBase64} from '../../utils/bytes';
 import {createId} from '../../utils/create_id';
-import {
-  AppError,
-  FileTooLargeError,
-  FileUnreadableError,
-} from '../../utils/errors';
-import {
-  MAX_ATTACHMENT_BYTES,
-  MAX_IMAGE_BYTES,
-  MEGABYTE,
-} from '../../utils/limits';
+import {AppError, FileUnreadableError} from '../../utils/errors';
+import {MAX_ATTACHMENT_BYTES, MAX_IMAGE_BYTES} from '../../utils/limits';
 
 /** The formats that both WebViews display, with their file extensions. */
 const EXTENSIONS_BY_MIME = {
@@ -31,14 +24,6 @@ export class UnsupportedImageError extends AppError {
 export async function assertFileExists(fileSystem, path) {
   if (!(await fileSystem.exists(path))) {
     throw new FileUnreadableError(`path ${path} does not exist`);
-  }
-}
-
-function assertFileSize(sizeBytes, maxBytes) {
-  if (sizeBytes > maxBytes) {
-    throw new FileTooLargeError(`sizeBytes ${sizeBytes} exceeds ${maxBytes}`, {
-      details: {limitMegabytes: maxBytes / MEGABYTE},
-    });
   }
 }
 

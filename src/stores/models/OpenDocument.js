@@ -49,7 +49,9 @@ export const OpenDocument = DocumentRecord.named('OpenDocument')
   .actions(self => {
     const {historyStore, libraryStore} = getEnv(self);
     const enqueueSave = createTaskQueue();
-    const scheduler = createSaveScheduler(runAutosave);
+    const scheduler = createSaveScheduler(() =>
+      self.saveEditsInSlices().catch(noop),
+    );
     let blocks = [];
     let savedHtml = '';
     let hasSavedBody = false;
@@ -58,10 +60,6 @@ export const OpenDocument = DocumentRecord.named('OpenDocument')
     let resetCount = 0;
     let lastWrittenRecord = null;
     let stopFollowingRecord = noop;
-
-    function runAutosave() {
-      prepareBlocks(blocks).then(self.saveEdits).catch(noop);
-    }
 
     function markEdited() {
       editCount++;
@@ -119,7 +117,7 @@ export const OpenDocument = DocumentRecord.named('OpenDocument')
 
       if (html !== savedHtml) {
         await libraryStore.withStaging(async staging => {
-          const [{bodyId}] = await staging.writeBodies([html]);
+          const bodyId = await staging.writeBody(html);
           const fields = {title, bodyId, ...summary};
           await commit(changes => putBody(changes, fields, html));
         });
@@ -229,6 +227,12 @@ export const OpenDocument = DocumentRecord.named('OpenDocument')
        */
       saveEdits() {
         return enqueueSave(self.runQueuedSave);
+      },
+
+      /** Like saveEdits, but it yields to the interface, so it needs running timers. */
+      async saveEditsInSlices() {
+        await prepareBlocks(blocks);
+        await self.saveEdits();
       },
 
       runQueuedSave: flow(function* () {
