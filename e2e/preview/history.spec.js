@@ -1,30 +1,12 @@
-import {PNG} from 'pngjs';
 import {getButton, selectMenuAction} from '../support/controls';
+import {getBody, insertImage, openNewNote} from '../support/editor_screen';
 import {expect, test} from '../support/test';
-
-function getBody(scope) {
-  return scope.locator('iframe').first().contentFrame().locator('#content');
-}
-
-async function insertImage(page) {
-  const fileChooserPromise = page.waitForEvent('filechooser');
-  await getButton(page, 'Image').click();
-  const fileChooser = await fileChooserPromise;
-  await fileChooser.setFiles({
-    name: 'photo.png',
-    mimeType: 'image/png',
-    buffer: PNG.sync.write(new PNG({width: 80, height: 60})),
-  });
-  await expect(getBody(page).locator('img')).toBeVisible();
-}
 
 test('recovers deleted text and images after a restart', async ({page}) => {
   const noteCell = page.getByTestId('item-cell');
   const preview = getBody(page.getByTestId('sheet'));
   await page.goto('/');
-  await selectMenuAction(page, 'Create', 'New note');
-  await page.getByRole('textbox', {name: 'Title'}).fill('Draft');
-  await getBody(page).click();
+  await openNewNote(page);
   await page.keyboard.type('Every word');
   await insertImage(page);
   await getButton(page, 'Back').click();
