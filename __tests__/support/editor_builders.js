@@ -1,9 +1,10 @@
 import {when} from 'mobx';
-import {PNG} from 'pngjs';
+import {decodeBase64} from '../../src/utils/bytes';
 import {createTestStore} from './create_test_store';
 
-export const PNG_BYTES = new Uint8Array(
-  PNG.sync.write(new PNG({width: 4, height: 3})),
+/** A transparent image of 4x3 pixels. */
+export const PNG_BYTES = decodeBase64(
+  'iVBORw0KGgoAAAANSUhEUgAAAAQAAAADCAYAAAC09K7GAAAAC0lEQVR4AWMgHQAAADMAAQyxr6wAAAAASUVORK5CYII=',
 );
 
 /** Resolves to the OpenDocument once its body has been read. */
