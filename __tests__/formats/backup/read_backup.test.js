@@ -136,9 +136,12 @@ describe('invalid files', () => {
     await expect(readText(text)).rejects.toMatchObject({details: {reason}});
   });
 
-  it('rejects UTF-16', async () => {
-    const bytes = Buffer.from(`\uFEFF${SAMPLE_TEXT}`, 'utf16le');
-
+  it.each([
+    ['UTF-16', Buffer.from(`\uFEFF${SAMPLE_TEXT}`, 'utf16le')],
+    ['Latin-1', Buffer.from('{"title":"café"}', 'latin1')],
+    ['an encoded surrogate', Buffer.from('{"a":"\xed\xa0\x80"}', 'latin1')],
+    ['an overlong sequence', Buffer.from('{"a":"\xc0\xa2"}', 'latin1')],
+  ])('rejects %s', async (name, bytes) => {
     await expect(readBytes(bytes)).rejects.toMatchObject({
       details: {reason: 'invalidEncoding'},
     });
@@ -170,6 +173,8 @@ describe('invalid files', () => {
     ['media[0].dataBase64', withData('not base64!')],
     ['media[0].dataBase64', withData('QQ==QQ==')],
     ['media[0].dataBase64', withData('QUJDQ')],
+    ['media[0].dataBase64', withData('QU DQUJD')],
+    ['media[0].dataBase64', withData('QU-_')],
   ])('names the field %s in %j', async (field, fields) => {
     await expect(readValue(buildBackup(fields))).rejects.toMatchObject({
       details: {reason: 'invalidField', field},

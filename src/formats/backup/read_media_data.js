@@ -1,15 +1,24 @@
+/* global atob */
 import {MAX_ATTACHMENT_BYTES, MEGABYTE} from '../../utils/limits';
 import {InvalidBackupError} from './backup_errors';
 import {createFieldError} from './backup_schema';
 
 const GROUP_LENGTH = 4;
-const NON_ALPHABET_CHARACTER = /[^A-Za-z0-9+/]/;
 
 export function assertMediaSize(sizeBytes, maxBytes) {
   if (sizeBytes > maxBytes) {
     throw new InvalidBackupError(`sizeBytes ${sizeBytes} exceeds ${maxBytes}`, {
       details: {reason: 'mediaTooLarge', limitMegabytes: maxBytes / MEGABYTE},
     });
+  }
+}
+
+/** atob accepts whitespace and padding, but either one shortens its result. */
+function hasDecodedSize(base64, expectedBytes) {
+  try {
+    return atob(base64).length === expectedBytes;
+  } catch {
+    return false;
   }
 }
 
@@ -23,17 +32,19 @@ export async function readMediaData(jsonReader, field, onData) {
   let lastGroup = '';
 
   async function emitDigits(digits) {
+    const groupCount = Math.ceil(digits.length / GROUP_LENGTH);
+    const base64 = digits.padEnd(groupCount * GROUP_LENGTH, '=');
+    const byteCount = Math.floor((digits.length * 3) / GROUP_LENGTH);
     if (
       digits.length % GROUP_LENGTH === 1 ||
-      NON_ALPHABET_CHARACTER.test(digits)
+      !hasDecodedSize(base64, byteCount)
     ) {
       throw createFieldError(field);
     }
-    sizeBytes += Math.floor((digits.length * 3) / GROUP_LENGTH);
+    sizeBytes += byteCount;
     assertMediaSize(sizeBytes, MAX_ATTACHMENT_BYTES);
-    if (digits) {
-      const groupCount = Math.ceil(digits.length / GROUP_LENGTH);
-      await onData(digits.padEnd(groupCount * GROUP_LENGTH, '='));
+    if (base64) {
+      await onData(base64);
     }
   }
 
