@@ -2,7 +2,11 @@ import {BackupTooLargeError} from '../../../src/formats/backup/backup_errors';
 import {encodeBase64} from '../../../src/utils/bytes';
 import {CancelledError, StorageFullError} from '../../../src/utils/errors';
 import {MEGABYTE} from '../../../src/utils/limits';
-import {createBackupFile, parseBackupFile} from '../../support/backup_actions';
+import {
+  createBackupFile,
+  parseBackupFile,
+  pickBackupFile,
+} from '../../support/backup_actions';
 import {
   buildBook,
   buildChapter,
@@ -66,6 +70,18 @@ it('writes the documented fields and no storage fields', async () => {
       sortOrder: 'updated',
     },
   });
+});
+
+it('can be restored with a file name of any length', async () => {
+  const fileName = 'a'.repeat(2000);
+  const rootStore = await createStoreWithContents({
+    items: [buildNote('note')],
+    media: [buildMedia('file', 'note', {fileName})],
+  });
+
+  await pickBackupFile(rootStore, await createBackupFile(rootStore));
+
+  expect(rootStore.backupStore.pickedBackup.counts.attachments).toBe(1);
 });
 
 it('holds the library as it was when the backup began', async () => {

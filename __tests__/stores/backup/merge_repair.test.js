@@ -97,6 +97,23 @@ it('attaches an image without an owner to a recovered note', async () => {
   });
 });
 
+it('gives an image without an owner to the note that shows it', async () => {
+  const bodyHtml = '<p><img src="media:image" /></p>';
+
+  const merged = await mergeContents(
+    {},
+    {
+      items: [buildNote('note', {bodyHtml})],
+      media: [buildMedia('image', 'missing', {kind: 'image'})],
+    },
+  );
+
+  expect(merged).toMatchObject({
+    items: [{id: 'note'}],
+    media: [{ownerId: 'note', kind: 'image'}],
+  });
+});
+
 it('replaces a recovered record with the real one from a later merge', async () => {
   const {rootStore} = await mergeContents(
     {},

@@ -75,8 +75,9 @@ const RECORD_SCHEMAS = {
     id,
     ...ownerEntries,
     kind: v.picklist(['image', 'attachment']),
-    fileName: label,
-    mime: label,
+    // A file provider chooses both, so a limit could reject the app's own backup.
+    fileName: v.string(),
+    mime: v.string(),
     sizeBytes: v.nullish(quantity),
     localPath: v.nullish(v.string()),
     width: v.nullish(quantity, null),

@@ -7,7 +7,7 @@ import {
   selectVersionsToPrune,
 } from '../../storage/prune_versions';
 import {groupByField, indexById} from '../../utils/record_index';
-import {getOwnerType} from './record_tree';
+import {getOwner} from './record_tree';
 
 /**
  * Returns {versions, conflictCount}. Incoming versions fill the room that each
@@ -37,7 +37,7 @@ export function mergeVersions(
   for (const record of losingDocuments) {
     const versions = versionsByOwner.get(record.id) ?? [];
     if (!versions.some(version => hasSameBody(version, record))) {
-      const ownerType = getOwnerType(record);
+      const {ownerType} = getOwner(record);
       const prunedVersions = selectVersionsToPrune(versions, versionLimit - 1);
       versionsByOwner.set(record.id, [
         ...difference(versions, prunedVersions),

@@ -39,7 +39,7 @@ export function getAncestry(tree, id) {
   return ancestry;
 }
 
-/** Returns the ownerType that refers to document, a note or a page. */
-export function getOwnerType(document) {
-  return document.kind === 'note' ? 'item' : 'page';
+/** Returns the {ownerType, ownerId} that refers to a note, a page or a version's owner. */
+export function getOwner({id, kind, ownerType, ownerId = id}) {
+  return {ownerType: ownerType ?? (kind === 'note' ? 'item' : 'page'), ownerId};
 }

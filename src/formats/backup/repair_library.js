@@ -1,7 +1,7 @@
 import {indexById} from '../../utils/record_index';
 import {summarizeBody} from '../html/summarize_body';
 import {deriveId} from './derive_id';
-import {listDocuments, TREE_COLLECTIONS} from './record_tree';
+import {getOwner, listDocuments, TREE_COLLECTIONS} from './record_tree';
 import {repairFolders} from './repair_folders';
 
 /** Returns the distinct values of records' field that are no id in parents. */
@@ -62,20 +62,25 @@ function addMissingParents(library, {now, recoveredTitle}) {
   return {...library, items, chapters, pages};
 }
 
-/** Garbage collection would remove an image that lost the body that showed it. */
+/**
+ * An image whose owner is missing goes to the document that shows it. If no body
+ * shows it, it becomes an attachment, which garbage collection keeps.
+ */
 function attachOrphanedImages(library) {
   const documents = listDocuments(library);
   const documentsById = indexById(documents);
-  const referencedIds = new Set(
-    [...documents, ...library.versions].flatMap(record => record.mediaIds),
+  const recordsByMediaId = new Map(
+    [...library.versions, ...documents].flatMap(record =>
+      record.mediaIds.map(mediaId => [mediaId, record]),
+    ),
   );
-  return library.media.map(media =>
-    media.kind === 'image' &&
-    !documentsById.has(media.ownerId) &&
-    !referencedIds.has(media.id)
-      ? {...media, kind: 'attachment'}
-      : media,
-  );
+  return library.media.map(media => {
+    if (media.kind !== 'image' || documentsById.has(media.ownerId)) {
+      return media;
+    }
+    const record = recordsByMediaId.get(media.id);
+    return {...media, ...(record ? getOwner(record) : {kind: 'attachment'})};
+  });
 }
 
 /**

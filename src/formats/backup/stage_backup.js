@@ -8,13 +8,7 @@ import {splitBody} from '../html/split_body';
 import {MAX_BATCH_COUNT, MAX_BATCH_LENGTH} from './body_batches';
 import {deriveId} from './derive_id';
 import {readBackup} from './read_backup';
-import {createEmptyLibrary, getOwnerType} from './record_tree';
-
-/** Returns {ownerType, ownerId} of the document whose body record holds. */
-function getOwner(record) {
-  const {ownerType = getOwnerType(record), ownerId = record.id} = record;
-  return {ownerType, ownerId};
-}
+import {createEmptyLibrary, getOwner} from './record_tree';
 
 /** Returns the record that holds part partNumber of an oversized body. */
 function createContinuation(record, partNumber) {
