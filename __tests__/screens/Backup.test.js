@@ -9,6 +9,7 @@ import {
 } from '../support/backup_builders';
 import {
   chooseBackupFile,
+  listDeliveredFiles,
   openBackupScreen,
   pressCreateBackup,
 } from '../support/backup_screen';
@@ -20,6 +21,19 @@ const BACKUP = buildBackup(SAMPLE_CONTENTS);
 async function openWithContents(contents) {
   const {services} = await createStoreWithContents(contents);
   return openBackupScreen(services);
+}
+
+/** Creates a backup and dismisses the sheet that opens for it. */
+async function createDismissedBackup() {
+  const rootStore = await openBackupScreen();
+  function setSheetsDismissed(isDismissed) {
+    rootStore.services.shareSheet.setDismissed(isDismissed);
+    rootStore.services.documentPicker.setSaveCancelled(isDismissed);
+  }
+  setSheetsDismissed(true);
+  await pressCreateBackup(rootStore);
+  setSheetsDismissed(false);
+  return rootStore;
 }
 
 async function findCountLabels() {
@@ -45,10 +59,23 @@ describe('Create backup', () => {
     expect(await screen.findByText(/^Last backup: /)).toBeVisible();
   });
 
-  it('can save the file after the share sheet was dismissed', async () => {
-    const rootStore = await openBackupScreen();
-    rootStore.services.shareSheet.setDismissed(true);
-    await pressCreateBackup(rootStore);
+  it('says that a dismissed backup is not kept yet', async () => {
+    await createDismissedBackup();
+
+    expect(screen.getByText(/^Save or share this file/)).toBeVisible();
+    expect(screen.getByText('No backup yet')).toBeVisible();
+  });
+
+  it('can share a dismissed backup', async () => {
+    const rootStore = await createDismissedBackup();
+
+    await pressButton('Share');
+
+    expect(rootStore.services.shareSheet.sharedFiles).toHaveLength(1);
+  });
+
+  it('can save a dismissed backup', async () => {
+    const rootStore = await createDismissedBackup();
 
     await pressButton('Save to files');
 
@@ -79,7 +106,7 @@ describe('Create backup', () => {
       items: [buildNote('note')],
       media: [buildMedia('large', 'note', {sizeBytes: 2048 * MEGABYTE})],
     });
-    const {dialog, shareSheet} = rootStore.services;
+    const {dialog} = rootStore.services;
 
     await pressButton('Create backup');
     await pressDialogButton(rootStore, 'Without attachments');
@@ -88,7 +115,8 @@ describe('Create backup', () => {
     expect(dialog.shownDialogs[0].message).toContain(
       'leaves out 1 file (2 GB)',
     );
-    expect(parseBackupFile(shareSheet.sharedFiles[0].bytes).media).toEqual([]);
+    const [{bytes}] = listDeliveredFiles(rootStore);
+    expect(parseBackupFile(bytes).media).toEqual([]);
   });
 });
 

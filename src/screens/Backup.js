@@ -1,21 +1,17 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {StyleSheet} from 'react-native';
 import {CreateBackupSection} from '../components/backup/create_backup_section';
 import {RestoreSection} from '../components/backup/restore_section';
+import {ScrollColumn} from '../components/controls/scroll_column';
 import {useStores} from '../components/store_context';
-import {useColumnStyle} from '../components/use_column_style';
 import {useConfirmation} from '../components/use_confirmation';
 import {formatDateTime} from '../locales/format_time';
-import {SCREEN_PADDING} from '../theme/tokens';
 
 export const BackupScreen = observer(function BackupScreen({navigation}) {
   const {t, i18n} = useTranslation();
   const {backupStore, settingsStore} = useStores();
-  const insets = useSafeAreaInsets();
-  const columnStyle = useColumnStyle();
   const confirmAction = useConfirmation();
   const {lastBackupAt} = settingsStore;
 
@@ -40,12 +36,7 @@ export const BackupScreen = observer(function BackupScreen({navigation}) {
         });
 
   return (
-    <ScrollView
-      contentContainerStyle={[
-        columnStyle,
-        styles.content,
-        {paddingBottom: insets.bottom + SCREEN_PADDING},
-      ]}>
+    <ScrollColumn style={styles.content}>
       {!backupStore.pickedBackup && (
         <CreateBackupSection
           title={t('backup.create.title')}
@@ -54,7 +45,7 @@ export const BackupScreen = observer(function BackupScreen({navigation}) {
         />
       )}
       <RestoreSection description={t('backup.restore.description')} />
-    </ScrollView>
+    </ScrollColumn>
   );
 });
 

@@ -2,6 +2,7 @@ import ArchiveIcon from 'lucide-react-native/icons/archive';
 import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
 import {BackupTooLargeError} from '../../formats/backup/backup_errors';
 import {AppText} from '../controls/app_text';
 import {Button} from '../controls/button';
@@ -49,19 +50,22 @@ export const CreateBackupSection = observer(function CreateBackupSection({
     }
   }
 
-  async function saveBackup() {
-    if (await backupStore.saveBackup(backup)) {
-      setDeliveredBackup(backup);
+  async function saveBackup(createdBackup) {
+    if (await backupStore.saveBackup(createdBackup)) {
+      setDeliveredBackup(createdBackup);
       services.toast.showToast(t('backup.create.saved'));
     }
   }
 
-  async function createAndShareBackup() {
+  // Android's share sheet cannot save to the device, and rarely confirms a share.
+  const deliverBackup = Platform.OS === 'android' ? saveBackup : shareBackup;
+
+  async function createAndDeliverBackup() {
     setBackup(null);
     const createdBackup = await createFittingBackup('complete');
     if (createdBackup) {
       setBackup(createdBackup);
-      await shareBackup(createdBackup);
+      await deliverBackup(createdBackup);
     }
   }
 
@@ -76,7 +80,7 @@ export const CreateBackupSection = observer(function CreateBackupSection({
         <CreatedBackup
           backup={backup}
           isDelivered={backup === deliveredBackup}
-          onSave={() => runAction(saveBackup)}
+          onSave={() => runAction(() => saveBackup(backup))}
           onShare={() => runAction(() => shareBackup(backup))}
         />
       )}
@@ -89,7 +93,7 @@ export const CreateBackupSection = observer(function CreateBackupSection({
         <Button
           label={t('backup.create.action')}
           disabled={backupStore.isBusy}
-          onPress={() => runAction(createAndShareBackup)}
+          onPress={() => runAction(createAndDeliverBackup)}
         />
       )}
     </BackupSection>
