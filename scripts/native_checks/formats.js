@@ -1,5 +1,12 @@
+const fs = require('node:fs');
 const {buildBundle} = require('./build_bundle');
+const {getProjectPath} = require('./project');
 const {runBundle} = require('./run_bundle');
+
+function readFontBase64(filePath) {
+  const fontPath = getProjectPath('node_modules/@expo-google-fonts', filePath);
+  return fs.readFileSync(fontPath, 'base64');
+}
 
 /** Runs each scenario of formats_entry.js from a Metro bundle, with Hermes's globals. */
 async function checkFormats() {
@@ -8,6 +15,7 @@ async function checkFormats() {
     'android',
   );
   const {context, waitUntil} = runBundle(bundle);
+  context.readFontBase64 = readFontBase64;
 
   const scenarios = Object.entries(context.scenarios);
   for (const [name, runScenario] of scenarios) {

@@ -4,16 +4,18 @@ import '../../src/utils/polyfills';
 import 'react-native';
 import {unzipSync, zipSync} from 'fflate';
 import {createFakeServices} from '../../dev/createFakeServices';
+import {createFakeFontCatalog} from '../../dev/fakeFontCatalog';
 import {createExportLabels} from '../../src/components/export/export_labels';
 import {normalizeHtml} from '../../src/formats/html/normalize_html';
 import {createI18n} from '../../src/locales/create_i18n';
 import {createRootStore} from '../../src/stores/Root';
-import {decodeUtf8} from '../../src/utils/bytes';
+import {decodeBase64, decodeUtf8} from '../../src/utils/bytes';
 
 const TEXT = '你好 😀';
 const BODY_HTML = `<p>Café <b>мир</b> ${TEXT} <a href="https://example.com/">link</a></p>`;
 const PASTED_HTML = `<div>Caf&eacute; <span style="font-weight:700">мир</span> ${TEXT} <a href="https://example.com/" target="_blank">link</a></div>`;
 const MARKDOWN = `Café **мир** ${TEXT} [link](https://example.com/)`;
+const UTF_16_BYTES = Uint8Array.of(0xff, 0xfe, 0x60, 0x4f, 0x7d, 0x59);
 const PNG_BASE64 =
   'iVBORw0KGgoAAAANSUhEUgAAABAAAAAMAQMAAABRKa/CAAAABlBMVEX0olk6fKWbTG/FAAAAEElEQVQI12Ng+M+Ahv6jIwAKKBHveP19XAAAAABJRU5ErkJggg==';
 
@@ -32,7 +34,14 @@ function assertIncludes(actual, expected) {
   }
 }
 
-async function launchStore(services = createFakeServices()) {
+function createServices() {
+  const fontCatalog = createFakeFontCatalog({
+    readFontFile: filePath => decodeBase64(globalThis.readFontBase64(filePath)),
+  });
+  return {...createFakeServices(), fontCatalog};
+}
+
+async function launchStore(services = createServices()) {
   const rootStore = createRootStore(services);
   await rootStore.libraryStore.loadLibrary();
   return rootStore;
@@ -85,6 +94,17 @@ function readXmlEntries(zipBytes) {
   return Object.values(entries).map(decodeUtf8).join('');
 }
 
+async function createBackupFile({backupStore, services}) {
+  const {path} = await backupStore.createBackup();
+  return services.fileSystem.readBytes(path);
+}
+
+async function restoreFile({backupStore, services}, file, mode) {
+  services.documentPicker.queueFiles([{fileName: 'backup.json', ...file}]);
+  await backupStore.pickBackup();
+  await backupStore.restoreBackup({mode});
+}
+
 globalThis.scenarios = {
   async normalizeHtml() {
     assertIncludes(normalizeHtml(PASTED_HTML), BODY_HTML);
@@ -127,5 +147,32 @@ globalThis.scenarios = {
   async 'Markdown import'() {
     const rootStore = await importNote({fileName: 'Note.md', text: MARKDOWN});
     assertIncludes(await readNote(rootStore), BODY_HTML);
+  },
+
+  async 'HTML import'() {
+    const file = {fileName: 'Note.html', text: PASTED_HTML};
+    assertIncludes(await readNote(await importNote(file)), BODY_HTML);
+  },
+
+  async 'text import'() {
+    const file = {fileName: 'Note.txt', bytes: UTF_16_BYTES};
+    assertIncludes(await readNote(await importNote(file)), '<p>你好</p>');
+  },
+
+  async 'backup and Replace all'() {
+    const bytes = await createBackupFile(await importNote(RICH_FILE));
+    const rootStore = await launchStore();
+    await restoreFile(rootStore, {bytes}, 'replace');
+    await assertRichNote(rootStore);
+  },
+
+  async Merge() {
+    const rootStore = await importNote({fileName: 'Note.txt', text: 'Old'});
+    const backup = JSON.parse(decodeUtf8(await createBackupFile(rootStore)));
+    // The inline image makes the restore derive an id.
+    backup.items[0].bodyHtml = RICH_FILE.text;
+    backup.items[0].updatedAt += 1;
+    await restoreFile(rootStore, {text: JSON.stringify(backup)}, 'merge');
+    await assertRichNote(rootStore);
   },
 };
