@@ -36,6 +36,38 @@ describe('createBookDraft', () => {
       ['T', 'A/: a', 'B/: b'],
     ],
     [
+      'takes a title with a byline at chapter level',
+      '<h1>T</h1>by J<h1>Chapter 1</h1>a<h1>Chapter 2</h1>b',
+      ['T', 'Front/: by J', 'Chapter 1/: a', 'Chapter 2/: b'],
+    ],
+    [
+      'takes no title from a prologue',
+      '<h1>Prologue</h1>p<h2>A</h2>a<h2>B</h2>b',
+      ['File', 'Prologue/: p', 'A/: a', 'B/: b'],
+    ],
+    [
+      'takes no title from a heading after the chapters',
+      '<p>Chapter 1<p>a<p>Chapter 2<p>b<h1>Notes</h1>n',
+      ['File', 'Chapter 1/: a', 'Chapter 2/: b', 'Notes/: n'],
+    ],
+    [
+      'uses unstyled chapter lines that outnumber the headings',
+      '<h1>X</h1><p>Chapter 1<p>a<p>Chapter 2<p>b<p>Chapter 3<p>c<h1>Y</h1>',
+      [
+        'File',
+        'X/: ',
+        'Chapter 1/: a',
+        'Chapter 2/: b',
+        'Chapter 3/: c',
+        'Y/: ',
+      ],
+    ],
+    [
+      'reads a chapter title from the line below its number',
+      '<p>Chapter One<br>Rain<p>a<p>Chapter Two<br>Sun<p>b',
+      ['File', 'Chapter One Rain/: a', 'Chapter Two Sun/: b'],
+    ],
+    [
       'keeps an empty first chapter of two',
       '<h1>A</h1><h1>B</h1>b',
       ['File', 'A/: ', 'B/: b'],
@@ -96,6 +128,7 @@ describe('createBookDraft', () => {
     'Chapter 2 was the hardest to write.',
     'Chapter and verse',
     'Prologues bore me',
+    'Chapter 2\t17',
   ])('starts no chapter at %j', line => {
     expect(
       getOutline(convertTextToHtml(`Chapter 1\na\n${line}\nb`)),

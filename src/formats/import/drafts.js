@@ -3,10 +3,10 @@ import dropWhile from 'lodash/dropWhile';
 import {MAX_TITLE_LENGTH} from '../../utils/limits';
 import {hasImage, isBlankParagraph} from '../html/paragraph';
 import {
+  findBookHeadings,
   findTitleHeading,
   getHeadingText,
   isHeading,
-  listChapterHeadings,
 } from './headings';
 import {isPageSeparator} from './page_separator';
 
@@ -65,12 +65,7 @@ function hasContent({pages}) {
  * first chapter becomes a chapter named frontMatterTitle.
  */
 export function createBookDraft(paragraphs, {defaultTitle, frontMatterTitle}) {
-  const titleHeading = findTitleHeading(paragraphs);
-  const chapterHeadings = new Set(
-    listChapterHeadings(
-      paragraphs.filter(paragraph => paragraph !== titleHeading),
-    ),
-  );
+  const {titleHeading, chapterHeadings} = findBookHeadings(paragraphs);
   if (chapterHeadings.size < 2) {
     return null;
   }

@@ -1,7 +1,9 @@
 import countBy from 'lodash/countBy';
+import sumBy from 'lodash/sumBy';
 import {getParagraphText, isBlankParagraph} from '../html/paragraph';
 
 const MAX_CHAPTER_LINE_LENGTH = 80;
+const MAX_BYLINE_LENGTH = 80;
 
 const CHAPTER_WORD =
   'chapter|kapitel|chapitre|cap[ií]tulo|capitolo|hoofdstuk|rozdział|глава|अध्याय|الفصل';
@@ -13,6 +15,8 @@ const CHAPTER_LINE = new RegExp(
   `^(((${CHAPTER_WORD})\\s+\\S+|${SECTION_WORD})(\\s*[.:–—].*|\\s+-.*)?|(${CHAPTER_WORD})\\s+\\d+\\s.*[^.,]|第\\S{1,8}[章回](\\s.*)?)$`,
   'i',
 );
+
+const PAGE_NUMBER_SUFFIX = /(\t|\. ?\. ?)\d+$/;
 
 /** Returns the text of paragraph on one line. */
 export function getHeadingText(paragraph) {
@@ -32,23 +36,43 @@ export function isHeading(paragraph) {
   );
 }
 
+function isChapterLine(paragraph) {
+  const text = getParagraphText(paragraph).trim();
+  return (
+    isTopLevel(paragraph) &&
+    text.length <= MAX_CHAPTER_LINE_LENGTH &&
+    !PAGE_NUMBER_SUFFIX.test(text) &&
+    CHAPTER_LINE.test(text.split('\n')[0].trim())
+  );
+}
+
+/** True if heading opens the file and at most a byline separates it from the first chapter. */
+function isTitleAtChapterLevel(paragraphs, heading, nextHeading) {
+  const [first, ...rest] = paragraphs
+    .slice(0, paragraphs.indexOf(nextHeading))
+    .filter(paragraph => !isBlankParagraph(paragraph));
+  const hasByline =
+    isChapterLine(nextHeading) &&
+    sumBy(rest, line => getParagraphText(line).length) <= MAX_BYLINE_LENGTH;
+  return (
+    first === heading &&
+    nextHeading.headingLevel === heading.headingLevel &&
+    (rest.length === 0 || hasByline) &&
+    !isChapterLine(heading)
+  );
+}
+
 /**
  * Returns the first heading if it is the title: it outranks all other headings,
- * or it opens the file and is directly followed by one of its own level.
+ * or it is at the level of the chapters but has no text of its own.
  */
 export function findTitleHeading(paragraphs) {
   const [heading, ...otherHeadings] = paragraphs.filter(isHeading);
-  if (otherHeadings.every(other => other.headingLevel > heading.headingLevel)) {
-    return heading ?? null;
-  }
-  const [first, second] = paragraphs.filter(
-    paragraph => !isBlankParagraph(paragraph),
-  );
-  const precedesPeer =
-    first === heading &&
-    second === otherHeadings[0] &&
-    second.headingLevel === heading.headingLevel;
-  return precedesPeer && !isChapterLine(heading) ? heading : null;
+  const isTitle =
+    otherHeadings.every(other => other.headingLevel > heading.headingLevel) ||
+    (otherHeadings.length >= 2 &&
+      isTitleAtChapterLevel(paragraphs, heading, otherHeadings[0]));
+  return heading && isTitle ? heading : null;
 }
 
 /** The chapter level is the highest one that has two headings. */
@@ -62,14 +86,6 @@ function listStyledChapterHeadings(paragraphs) {
   }
   const chapterLevel = Math.min(...repeatedLevels);
   return headings.filter(({headingLevel}) => headingLevel <= chapterLevel);
-}
-
-function isChapterLine(paragraph) {
-  return (
-    isTopLevel(paragraph) &&
-    getParagraphText(paragraph).trim().length <= MAX_CHAPTER_LINE_LENGTH &&
-    CHAPTER_LINE.test(getHeadingText(paragraph))
-  );
 }
 
 /** Returns the lines that are typed like chapter headings, outside a table of contents. */
@@ -90,10 +106,27 @@ function listTypedChapterHeadings(paragraphs) {
   );
 }
 
-/** Returns the paragraphs that start chapters. Many drafts use no heading styles. */
-export function listChapterHeadings(paragraphs) {
+/** Many drafts type their chapter lines, and style only "Contents" or nothing. */
+function listChapterHeadings(paragraphs) {
   const styledHeadings = listStyledChapterHeadings(paragraphs);
-  return styledHeadings.length > 0
-    ? styledHeadings
-    : listTypedChapterHeadings(paragraphs);
+  const typedHeadings = listTypedChapterHeadings(paragraphs);
+  const unstyledCount = typedHeadings.filter(line => !isHeading(line)).length;
+  return unstyledCount > styledHeadings.length
+    ? [...styledHeadings, ...typedHeadings]
+    : styledHeadings;
+}
+
+/** Returns the title heading, or null, and the set of paragraphs that start chapters. */
+export function findBookHeadings(paragraphs) {
+  const heading = findTitleHeading(paragraphs);
+  const chapterHeadings = new Set(
+    listChapterHeadings(paragraphs.filter(paragraph => paragraph !== heading)),
+  );
+  const firstHeading = paragraphs.find(
+    paragraph => paragraph === heading || chapterHeadings.has(paragraph),
+  );
+  if (heading && (heading !== firstHeading || isChapterLine(heading))) {
+    return {titleHeading: null, chapterHeadings: chapterHeadings.add(heading)};
+  }
+  return {titleHeading: heading, chapterHeadings};
 }
