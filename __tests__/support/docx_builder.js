@@ -8,9 +8,11 @@ const NAMESPACES = Object.entries({
   a: `${SCHEMAS}/drawingml/2006/main`,
   m: `${SCHEMAS}/officeDocument/2006/math`,
   mc: `${SCHEMAS}/markup-compatibility/2006`,
+  pic: `${SCHEMAS}/drawingml/2006/picture`,
   r: `${SCHEMAS}/officeDocument/2006/relationships`,
   v: 'urn:schemas-microsoft-com:vml',
   w: `${SCHEMAS}/wordprocessingml/2006/main`,
+  wp: `${SCHEMAS}/drawingml/2006/wordprocessingDrawing`,
 })
   .map(([prefix, uri]) => `xmlns:${prefix}="${uri}"`)
   .join(' ');

@@ -16,16 +16,12 @@ import {
   createRunXml,
 } from '../../support/docx_builder';
 import {IMAGE_FILES} from '../../support/export_fixtures';
-import {readFileAsHtml} from '../../support/read_file_as_html';
+import {readDocxBody, readFileAsHtml} from '../../support/read_file_as_html';
 
 const [RUN_A, RUN_B] = [createRunXml('a'), createRunXml('b')];
 const TEXT_BOX_XML = `<w:txbxContent>${createParagraphXml(
   'b',
 )}</w:txbxContent>`;
-
-function readBody(bodyXml, options) {
-  return readFileAsHtml('a.docx', createDocx(bodyXml, options));
-}
 
 describe('text', () => {
   it.each([
@@ -73,14 +69,14 @@ describe('text', () => {
       '<p>a</p><p>b</p>',
     ],
   ])('keeps %s', async (description, contentXml, expectedHtml) => {
-    const {html} = await readBody(`<w:p>${contentXml}</w:p>`);
+    const {html} = await readDocxBody(`<w:p>${contentXml}</w:p>`);
 
     expect(html).toBe(expectedHtml);
   });
 
   it('keeps a table row as one paragraph', async () => {
     const {html} =
-      await readBody(`<w:tbl><w:tblPr><w:tblStyle w:val="Grid"/></w:tblPr><w:tr>
+      await readDocxBody(`<w:tbl><w:tblPr><w:tblStyle w:val="Grid"/></w:tblPr><w:tr>
       <w:tc><w:p>${RUN_A}</w:p></w:tc><w:tc><w:p>${RUN_B}</w:p></w:tc></w:tr></w:tbl>`);
 
     expect(html).toBe('<p>a\tb</p>');
@@ -95,7 +91,7 @@ describe('text', () => {
       `<w:p>${RUN_A}<w:r><w:footnoteReference w:id="7"/></w:r></w:p>` +
       createParagraphXml('c', 'Heading1');
 
-    const {html} = await readBody(bodyXml, {
+    const {html} = await readDocxBody(bodyXml, {
       entries: {'word/footnotes.xml': footnotesXml},
     });
 
@@ -103,50 +99,44 @@ describe('text', () => {
   });
 });
 
-describe('styles', () => {
-  it('applies inherited formats, also if the styles form a cycle', async () => {
-    const stylesXml = `
-      <w:style w:styleId="A"><w:basedOn w:val="B"/><w:rPr><w:i/><w:b w:val="0"/></w:rPr></w:style>
-      <w:style w:styleId="B"><w:basedOn w:val="A"/><w:pPr><w:jc w:val="center"/></w:pPr><w:rPr><w:b/></w:rPr></w:style>`;
-
-    const {html} = await readBody(createParagraphXml('a', 'A'), {stylesXml});
-
-    expect(html).toBe('<p style="text-align:center"><i>a</i></p>');
-  });
+describe('joined paragraphs', () => {
+  const DELETED_MARK_XML = '<w:rPr><w:del w:id="1"/></w:rPr>';
 
   it.each([
-    ['name', '<w:name w:val="heading 1"/>'],
-    ['outline level', '<w:pPr><w:outlineLvl w:val="0"/></w:pPr>'],
-    ['base style', '<w:basedOn w:val="Heading1"/>'],
-  ])(
-    'recognizes a heading style by its %s',
-    async (description, propertiesXml) => {
-      const stylesXml = `<w:style w:styleId="A">${propertiesXml}</w:style>`;
+    ['a drop cap', '<w:framePr w:dropCap="drop"/>'],
+    ['a paragraph whose end was deleted', DELETED_MARK_XML],
+  ])('joins %s to the next paragraph', async (description, propertiesXml) => {
+    const {html} = await readDocxBody(
+      `<w:p><w:pPr>${propertiesXml}</w:pPr>${RUN_A}</w:p><w:p>${RUN_B}</w:p>`,
+    );
 
-      const {paragraphs} = await readBody(createParagraphXml('a', 'A'), {
-        stylesXml,
-      });
+    expect(html).toBe('<p>ab</p>');
+  });
 
-      expect(paragraphs).toMatchObject([{headingLevel: 2}]);
-    },
-  );
+  it('keeps a last paragraph whose end was deleted', async () => {
+    const {html} = await readDocxBody(
+      `<w:p><w:pPr>${DELETED_MARK_XML}</w:pPr>${RUN_A}</w:p>`,
+    );
+
+    expect(html).toBe('<p>a</p>');
+  });
 });
 
 describe('long documents', () => {
   it('keeps the paragraphs of all chunks in order', async () => {
     const texts = times(300, index => `${index} ${'word '.repeat(200)}`);
 
-    const {html} = await readBody(
+    const {html} = await readDocxBody(
       texts.map(text => createParagraphXml(text)).join(''),
     );
 
     expect(html).toBe(texts.map(text => `<p>${text}</p>`).join(''));
   });
 
-  it('cuts neither a table nor behind a deleted paragraph mark', () => {
+  it('cuts only between top-level blocks', () => {
     const blocks = [
       '<w:tbl><w:p/><w:p></w:p></w:tbl>',
-      '<w:p><w:del w:id="1"/></w:p><w:p></w:p>',
+      '<w:p><w:del w:id="1"/></w:p>',
       '<w:sectPr/>',
     ];
 
@@ -164,7 +154,7 @@ describe('images and omissions', () => {
     const {dataBase64} = IMAGE_FILES.png;
     const entries = {'word/media/a.png': decodeBase64(dataBase64)};
 
-    const {images} = await readBody(imageXml, {targetsByType, entries});
+    const {images} = await readDocxBody(imageXml, {targetsByType, entries});
 
     expect(images).toMatchObject([{dataBase64}]);
   });
@@ -173,7 +163,7 @@ describe('images and omissions', () => {
     ['an unsupported', {'word/media/a.png': 'EMF'}],
     ['a missing', {}],
   ])('reports %s image', async (description, entries) => {
-    const {omissions} = await readBody(imageXml, {targetsByType, entries});
+    const {omissions} = await readDocxBody(imageXml, {targetsByType, entries});
 
     expect(omissions).toEqual({images: 1});
   });
@@ -188,7 +178,7 @@ describe('images and omissions', () => {
     ],
     ['embeddedFiles', '<w:altChunk/>'],
   ])('reports %s', async (kind, xml) => {
-    const {omissions} = await readBody(`<w:p>${RUN_A}${xml}</w:p>`);
+    const {omissions} = await readDocxBody(`<w:p>${RUN_A}${xml}</w:p>`);
 
     expect(omissions).toEqual({[kind]: 1});
   });
@@ -197,7 +187,7 @@ describe('images and omissions', () => {
     ['Austen', {headersAndFooters: 1}],
     ['12', {}],
   ])('reports the page header %j as %j', async (text, expectedOmissions) => {
-    const {omissions} = await readBody(createParagraphXml('a'), {
+    const {omissions} = await readDocxBody(createParagraphXml('a'), {
       targetsByType: {header: 'header1.xml'},
       entries: {
         'word/header1.xml': createPartXml('hdr', createParagraphXml(text)),

@@ -1,3 +1,4 @@
+import identity from 'lodash/identity';
 import {normalizeHtml} from '../../../src/formats/html/normalize_html';
 import {createTestStore} from '../../support/create_test_store';
 import {FORMATTED_BOOK} from '../../support/export_fixtures';
@@ -12,9 +13,16 @@ const TEXT_BOOK = {
   })),
 };
 
-it.each(['docx', 'markdown'])(
+/** DOCX percent-encodes link targets, and has no boundary between bullet lists. */
+const applyDocxLimits = html =>
+  html.replace('{2}', '%7B2%7D').replace('</ul><ul>', '');
+
+it.each([
+  ['docx', applyDocxLimits],
+  ['markdown', identity],
+])(
   'imports an exported %s book with every page and text format',
-  async format => {
+  async (format, getExpectedHtml) => {
     const rootStore = await createTestStore();
     const {bytes, path} = await exportInput(TEXT_BOOK, format);
 
@@ -26,7 +34,7 @@ it.each(['docx', 'markdown'])(
         title,
         pages: pages.map(page => ({
           title: page.title ?? '',
-          bodyHtml: normalizeHtml(page.html),
+          bodyHtml: getExpectedHtml(normalizeHtml(page.html)),
         })),
       })),
     );

@@ -1,4 +1,5 @@
 import escape from 'lodash/escape';
+import identity from 'lodash/identity';
 import MarkdownIt from 'markdown-it';
 import {decodeText} from './decode_text';
 import {NestingTooDeepError} from './errors';
@@ -54,7 +55,8 @@ function createMarkdownParser() {
   });
   // normalizeHtml decides which URLs are allowed.
   parser.validateLink = () => true;
-  parser.normalizeLinkText = text => text;
+  parser.normalizeLink = identity;
+  parser.normalizeLinkText = identity;
   parser.core.ruler.after('block', 'task_markers', convertTaskMarkers);
   parser.core.ruler.after('block', 'nesting_depth', assertNestingDepth);
   parser.renderer.rules.html_block = renderRawHtml;

@@ -4,6 +4,7 @@ import pickBy from 'lodash/pickBy';
 import sumBy from 'lodash/sumBy';
 import mammoth from 'mammoth';
 import {decodeUtf8, encodeUtf8} from '../../../utils/bytes';
+import {PropertyTable} from './property_table';
 import {simplifyXml} from './simplify_xml';
 import {splitDocumentXml} from './split_document_xml';
 import {TextTable} from './text_table';
@@ -39,21 +40,19 @@ function createSharedEntries(parts, archivePaths) {
   const mediaPaths = [...archivePaths].filter(
     path => !/(\.xml|\.rels|\/)$/.test(path),
   );
-  // Styles are slow to parse, and mammoth needs them only for linked numbering.
-  const needsStyles = parts.numbering.xml.includes('numStyleLink');
   return {
     ...Object.fromEntries(mediaPaths.map(path => [path, path])),
     'word/_rels/document.xml.rels': parts.document.relationshipsXml,
-    'word/numbering.xml': parts.numbering.xml,
-    'word/styles.xml': needsStyles ? parts.styles.xml : '<styles/>',
+    // Without this part, mammoth throws at a table that has a style.
+    'word/styles.xml': '<styles/>',
   };
 }
 
-function createNoteEntries({footnotes, endnotes}, textTable) {
+function createNoteEntries({footnotes, endnotes}, tables) {
   return {
-    'word/footnotes.xml': simplifyXml(footnotes.xml, textTable),
+    'word/footnotes.xml': simplifyXml(footnotes.xml, tables),
     'word/_rels/footnotes.xml.rels': footnotes.relationshipsXml,
-    'word/endnotes.xml': simplifyXml(endnotes.xml, textTable),
+    'word/endnotes.xml': simplifyXml(endnotes.xml, tables),
     'word/_rels/endnotes.xml.rels': endnotes.relationshipsXml,
   };
 }
@@ -67,7 +66,7 @@ export async function readImagePath(image) {
   }
 }
 
-/** Returns the top-level blocks and the notes of mammoth's model, and their text. */
+/** Returns the top-level blocks and the notes of mammoth's model, and the tables that they refer to. */
 export async function readDocument(parts, archivePaths, reportProgress) {
   const sharedEntries = createSharedEntries(parts, archivePaths);
   const sharedLength = sumBy(Object.values(sharedEntries), 'length');
@@ -76,20 +75,23 @@ export async function readDocument(parts, archivePaths, reportProgress) {
     Math.max(MIN_CHUNK_LENGTH, CHUNK_TO_SHARED_RATIO * sharedLength),
   );
 
-  const textTable = new TextTable();
+  const tables = {
+    textTable: new TextTable(),
+    propertyTable: new PropertyTable(),
+  };
   const models = [];
   for (const chunkXml of chunks) {
     await reportProgress(models.length / chunks.length);
     const model = await readDocumentModel({
       ...sharedEntries,
-      ...(models.length === 0 && createNoteEntries(parts, textTable)),
-      'word/document.xml': simplifyXml(chunkXml, textTable),
+      ...(models.length === 0 && createNoteEntries(parts, tables)),
+      'word/document.xml': simplifyXml(chunkXml, tables),
     });
     models.push(model);
   }
   return {
     blocks: models.flatMap(model => model.children),
     notes: models[0].notes,
-    textTable,
+    ...tables,
   };
 }

@@ -4,15 +4,22 @@ import {DamagedFileError, UnsupportedEncodingError} from '../errors';
 import {openArchive} from './archive';
 import {countOmissions} from './count_omissions';
 import {readDocument, readImagePath} from './document_reader';
+import {createFormatResolver} from './format_resolver';
 import {HtmlWriter} from './html_writer';
 import {readParts} from './read_parts';
-import {createStyleResolver} from './styles';
 
-async function writeHtml({blocks, notes, textTable}, getStyle, reportProgress) {
-  const writer = new HtmlWriter({getStyle, notes, textTable});
-  const isQuoted = block => getStyle(block.styleId).role === 'quote';
+async function writeHtml(
+  {blocks, notes, textTable},
+  formatResolver,
+  reportProgress,
+) {
+  const writer = new HtmlWriter({formatResolver, notes, textTable});
+  const isQuoted = block => writer.getBlockFormat(block).role === 'quote';
   let html = '';
-  for (const section of groupAdjacent(blocks, isQuoted)) {
+  for (const section of groupAdjacent(
+    writer.joinParagraphs(blocks),
+    isQuoted,
+  )) {
     let sectionHtml = '';
     for (const block of section) {
       sectionHtml += writer.writeBlock(block);
@@ -30,7 +37,7 @@ async function convertArchive(archive, reportProgress) {
   const document = await readDocument(parts, archive.paths, reportProgress);
   const {html, images} = await writeHtml(
     document,
-    createStyleResolver(parts.styles.xml),
+    createFormatResolver(parts, document.propertyTable),
     reportProgress,
   );
   const imagePaths = await Promise.all(images.map(readImagePath));

@@ -1,5 +1,18 @@
 import {parseElements} from './xml_elements';
 
+const MAIN_NAMESPACE_PREFIX =
+  /xmlns:(\w+)="http:[^"<]*\/wordprocessingml\/(?:2006\/)?main"/;
+
+/** Later steps match tags as text, but XML libraries may write any prefix for w. */
+function normalizePrefix(xml) {
+  const prefix = xml.match(MAIN_NAMESPACE_PREFIX)?.[1];
+  if (!prefix || xml.includes('xmlns:w=')) {
+    return xml;
+  }
+  const prefixPattern = new RegExp(`([</\\s:])${prefix}(?=[:=])`, 'g');
+  return xml.replace(/<[^<>]*>/g, tag => tag.replace(prefixPattern, '$1w'));
+}
+
 /** Returns {type, path} for each relationship; type is the last segment of its URI. */
 function parseRelationships(xml, directory) {
   return parseElements(xml, 'Relationship').map(
@@ -25,7 +38,7 @@ function readPart(archive, path) {
   const directory = getDirectory(path);
   const fileName = path.slice(directory.length);
   return {
-    xml: archive.readText(path),
+    xml: normalizePrefix(archive.readText(path)),
     relationshipsXml: archive.readText(`${directory}_rels/${fileName}.rels`),
   };
 }

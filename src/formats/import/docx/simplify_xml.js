@@ -3,8 +3,6 @@ const EQUIVALENT_TAG_NAMES = {
   bdo: 'smartTag',
   cr: 'br',
   dir: 'smartTag',
-  dstrike: 'strike',
-  fldSimple: 'smartTag',
   ptab: 'tab',
   ruby: 'smartTag',
   rubyBase: 'smartTag',
@@ -17,9 +15,12 @@ const IGNORED_TAG = new RegExp(
 
 /** Markup that a body cannot hold. It is most of a file, and of mammoth's time. */
 const UNUSED_ELEMENT =
-  /<w:(?:bCs|bookmarkEnd|bookmarkStart|color|iCs|ind|kern|lang|noProof|proofErr|rFonts|rtl|shd|spacing|sz|szCs)\b[^<>]*\/>/g;
+  /<w:(?:bCs|bookmarkEnd|bookmarkStart|color|iCs|ind|kern|lang|noProof|proofErr|rFonts|rtl|shd|spacing|sz|szCs|vMerge)\b[^<>]*\/>/g;
 const TAG_WITH_UNUSED_ATTRIBUTES =
   /(<w:[pr])(?: (?:w:rsid\w+|w14:\w+Id)="\w*")+/g;
+
+const SIMPLE_FIELD_START_TAG =
+  /<w:fldSimple\b[^<>]*? w:instr="([^"<]*)"[^/<>]*>/g;
 
 /** Word starts a new run for each editing session and spelling error. */
 const ADJACENT_EQUAL_RUNS =
@@ -55,6 +56,22 @@ function hoistTextBoxes(xml) {
   });
 }
 
+const createFieldRun = type =>
+  `<w:r><w:fldChar w:fldCharType="${type}"/></w:r>`;
+
+/** mammoth ignores a simple field, with its text and link, but reads a complex one. */
+function expandSimpleFields(xml) {
+  return xml
+    .replace(
+      SIMPLE_FIELD_START_TAG,
+      (tag, instruction) =>
+        createFieldRun('begin') +
+        `<w:r><w:instrText>${instruction}</w:instrText></w:r>` +
+        createFieldRun('separate'),
+    )
+    .replaceAll('</w:fldSimple>', createFieldRun('end'));
+}
+
 function mergeEqualRuns(xml) {
   return xml.replace(
     ADJACENT_EQUAL_RUNS,
@@ -64,9 +81,9 @@ function mergeEqualRuns(xml) {
 
 /**
  * Prepares WordprocessingML for mammoth: rewrites what it would drop or join,
- * removes unused markup, and moves the text to textTable.
+ * removes unused markup, and moves text and properties to their tables.
  */
-export function simplifyXml(xml, textTable) {
+export function simplifyXml(xml, {textTable, propertyTable}) {
   const simplifiedXml = hoistTextBoxes(textTable.extractTexts(xml))
     .replace(UNUSED_ELEMENT, '')
     .replace(TAG_WITH_UNUSED_ATTRIBUTES, '$1')
@@ -74,5 +91,7 @@ export function simplifyXml(xml, textTable) {
       IGNORED_TAG,
       (tag, prefix, name) => prefix + EQUIVALENT_TAG_NAMES[name],
     );
-  return mergeEqualRuns(simplifiedXml);
+  return mergeEqualRuns(
+    propertyTable.extractProperties(expandSimpleFields(simplifiedXml)),
+  );
 }

@@ -3,28 +3,22 @@ const BODY_END_TAG = '</w:body>';
 
 /** The tags of a paragraph and of every element that can contain one. */
 const CONTAINER_TAG =
-  /<(\/?)(w:(?:p|tbl|sdt|customXml|smartTag|ins|del|moveFrom|moveTo)|mc:AlternateContent)\b[^<>]*>/g;
+  /<(\/?)(?:w:(?:p|tbl|sdt|customXml|smartTag|ins|del|moveFrom|moveTo)|mc:AlternateContent)\b[^<>]*>/g;
 
 /** Returns the indexes, about chunkLength apart, at which bodyXml can be cut. */
 function listCutIndexes(bodyXml, chunkLength) {
   const cutIndexes = [0];
   let depth = 0;
-  // A tracked deletion of a paragraph mark joins the paragraph to the next one.
-  let joinsNextBlock = false;
 
   for (const match of bodyXml.matchAll(CONTAINER_TAG)) {
-    const [tag, slash, name] = match;
+    const [tag, slash] = match;
     if (tag.endsWith('/>')) {
-      joinsNextBlock ||= name === 'w:del';
       continue;
     }
     depth += slash ? -1 : 1;
-    if (depth === 0) {
-      const endIndex = match.index + tag.length;
-      if (!joinsNextBlock && endIndex - cutIndexes.at(-1) >= chunkLength) {
-        cutIndexes.push(endIndex);
-      }
-      joinsNextBlock = false;
+    const endIndex = match.index + tag.length;
+    if (depth === 0 && endIndex - cutIndexes.at(-1) >= chunkLength) {
+      cutIndexes.push(endIndex);
     }
   }
   return cutIndexes;

@@ -1,8 +1,8 @@
 import isUndefined from 'lodash/isUndefined';
 import memoize from 'lodash/memoize';
 import omitBy from 'lodash/omitBy';
-import unescape from 'lodash/unescape';
-import {findChild, parseElements} from './xml_elements';
+import {parseParagraphProperties, parseRunProperties} from './properties';
+import {findChild, getChildValue, indexElements} from './xml_elements';
 
 /** Style names that Word, LibreOffice, pandoc and Quirelet use for each role. */
 const ROLE_PATTERNS = {
@@ -15,21 +15,16 @@ const ROLE_PATTERNS = {
 const OUTLINE_LEVEL_COUNT = 9;
 const TITLE_LEVEL = 1;
 const STYLE_ID = /w:styleId="([^"]*)"/;
-
-const getValue = (element, tagName) =>
-  findChild(element, tagName)?.attribs['w:val'];
-
-function getToggle(runProperties, tagName) {
-  const element = findChild(runProperties, tagName);
-  return (
-    element && !['0', 'false', 'off', 'none'].includes(element.attribs['w:val'])
-  );
-}
+const DEFAULT_STYLE_TAG =
+  /<w:style (?=[^<>]*w:type="paragraph")(?=[^<>]*w:default="(?:1|true|on)")[^<>]*/;
 
 /** Title is level 1, so Heading 1, whose outline level is 0, is level 2. */
 function getHeadingLevel(name, outlineLevel) {
   if (name === 'title') {
     return TITLE_LEVEL;
+  }
+  if (name === 'subtitle') {
+    return null;
   }
   if (/^heading ?\d$/.test(name)) {
     return TITLE_LEVEL + Number(name.at(-1));
@@ -44,25 +39,25 @@ function getHeadingLevel(name, outlineLevel) {
 
 /** Returns the properties that a style sets itself. element is undefined for a missing style. */
 function getOwnProperties(styleId, element) {
-  const name = (getValue(element, 'w:name') ?? styleId).toLowerCase();
+  const name = (getChildValue(element, 'w:name') ?? styleId).toLowerCase();
   const paragraphProperties = findChild(element, 'w:pPr');
-  const runProperties = findChild(element, 'w:rPr');
   const properties = {
     role: Object.keys(ROLE_PATTERNS).find(role =>
       ROLE_PATTERNS[role].test(name),
     ),
     headingLevel: getHeadingLevel(
       name,
-      getValue(paragraphProperties, 'w:outlineLvl'),
+      getChildValue(paragraphProperties, 'w:outlineLvl'),
     ),
-    alignment: getValue(paragraphProperties, 'w:jc'),
-    isBold: getToggle(runProperties, 'w:b'),
-    isItalic: getToggle(runProperties, 'w:i'),
-    isUnderline: getToggle(runProperties, 'w:u'),
-    isStrikethrough: getToggle(runProperties, 'w:strike'),
-    verticalAlignment: getValue(runProperties, 'w:vertAlign'),
+    ...parseParagraphProperties(paragraphProperties),
+    ...parseRunProperties(findChild(element, 'w:rPr')),
   };
   return omitBy(properties, isUndefined);
+}
+
+/** Returns the id of the style of paragraphs that name none. */
+export function findDefaultStyleId(stylesXml) {
+  return stylesXml.match(DEFAULT_STYLE_TAG)?.[0].match(STYLE_ID)?.[1];
 }
 
 /**
@@ -70,15 +65,7 @@ function getOwnProperties(styleId, element) {
  * mammoth reads only style names, so it misses italics set by Emphasis.
  */
 export function createStyleResolver(stylesXml) {
-  // Most styles are unused, so each is parsed on first use.
-  const xmlById = new Map(
-    stylesXml
-      .split('<w:style ')
-      .map(xml => [unescape(xml.match(STYLE_ID)?.[1]), `<w:style ${xml}`]),
-  );
-  const getElement = memoize(
-    id => parseElements(xmlById.get(id) ?? '', 'w:style')[0],
-  );
+  const findStyle = indexElements(stylesXml, 'w:style', STYLE_ID);
 
   return memoize(styleId => {
     const visitedIds = new Set();
@@ -86,13 +73,13 @@ export function createStyleResolver(stylesXml) {
     let id = styleId;
     while (id && !visitedIds.has(id)) {
       visitedIds.add(id);
-      const properties = getOwnProperties(id, getElement(id));
+      const properties = getOwnProperties(id, findStyle(id));
       // Subtitle and Author are often based on Title, but are no titles.
       if (id !== styleId && properties.headingLevel === TITLE_LEVEL) {
         properties.headingLevel = null;
       }
       style = {...properties, ...style};
-      id = getValue(getElement(id), 'w:basedOn');
+      id = getChildValue(findStyle(id), 'w:basedOn');
     }
     return style;
   });

@@ -1,12 +1,12 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {createFakeServices} from '../../dev/createFakeServices';
+import {createFakeServices} from '../../../dev/createFakeServices';
 import {
   pressButton,
   renderApp,
   selectMenuAction,
   waitForSheet,
   waitForSheetToClose,
-} from '../support/render_app';
+} from '../../support/render_app';
 
 const BOOK_FILE = {
   fileName: 'draft.html',
