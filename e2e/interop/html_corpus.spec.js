@@ -1,11 +1,12 @@
 /** Chromium's rendering decides which words a piece of HTML displays. */
 import fs from 'node:fs';
 import {expect, test} from '@playwright/test';
+import noop from 'lodash/noop';
 import {getCorpusPath, hasCorpus} from '../../__tests__/support/corpus';
 import {listWords} from '../../__tests__/support/list_words';
 import {normalizeHtml} from '../../src/formats/html/normalize_html';
 import {getPlainText} from '../../src/formats/html/plain_text';
-import {readMarkdown} from '../../src/formats/import/read_markdown';
+import {readMarkdown} from '../../src/formats/import/markdown/read_markdown';
 import {encodeUtf8} from '../../src/utils/bytes';
 
 /** Captures refer to remote files, which must not be requested. */
@@ -115,9 +116,8 @@ for (const fileName of ['commonmark.0.31.2.json', 'gfm.0.29.json']) {
     const examples = JSON.parse(readCorpusFile('import/markdown', fileName));
 
     for (const {markdown, html} of examples) {
-      const importedHtml = normalizeHtml(
-        readMarkdown(encodeUtf8(markdown)).html,
-      );
+      const manuscript = await readMarkdown(encodeUtf8(markdown), noop);
+      const importedHtml = normalizeHtml(manuscript.html);
       const expectedWords = await listDisplayedWords(page, html);
 
       expect

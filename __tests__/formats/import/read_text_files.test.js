@@ -2,6 +2,7 @@ import {
   EmptyFileError,
   NestingTooDeepError,
   TooManyParagraphsError,
+  UnsupportedContentError,
   UnsupportedEncodingError,
 } from '../../../src/formats/import/errors';
 import {MAX_PARAGRAPH_COUNT} from '../../../src/formats/import/limits';
@@ -69,12 +70,32 @@ describe('Markdown', () => {
     ['a\n\n* * *\n\nb', '<p>a</p><p><br /></p><p>b</p>'],
     ['[a](javascript:run())', '<p>a</p>'],
     ['The <title> tag\n\nb', '<p>The &lt;title&gt; tag</p><p>b</p>'],
-    ['---\ntitle: A\n---\nb', '<pre><code>title: A</code></pre><p>b</p>'],
+    ['---\ntags: a\n---\nb', '<pre><code>tags: a</code></pre><p>b</p>'],
+    [
+      '[a][1]\n\n[1]: https://a.example',
+      '<p><a href="https://a.example">a</a></p>',
+    ],
+    [
+      'a[^1]\n\n[^1]: Ibid.\n[^2]: *b*\n    c',
+      '<p>a[^1]</p><p>[^1]: Ibid.</p><p>[^2]: <i>b</i> c</p>',
+    ],
   ])('reads %j', async (markdown, expectedHtml) => {
     const {html} = await readFileAsHtml('a.md', markdown);
 
     expect(html).toBe(expectedHtml);
   });
+
+  it.each(['A: B', '"A: B"'])(
+    'reads the front matter title %s',
+    async value => {
+      const manuscript = await readFileAsHtml(
+        'a.md',
+        `---\ntitle: ${value}\n---\nc`,
+      );
+
+      expect(manuscript).toMatchObject({title: 'A: B', html: '<p>c</p>'});
+    },
+  );
 
   it('keeps an embedded image', async () => {
     const {images} = await readFileAsHtml(
@@ -107,6 +128,12 @@ describe('HTML', () => {
       });
     },
   );
+
+  it('rejects a file whose only content is left out', async () => {
+    await expect(readFileAsHtml('a.html', '<img src="a.png">')).rejects.toThrow(
+      UnsupportedContentError,
+    );
+  });
 
   it('keeps entities and code points that span two chunks', async () => {
     const expectedHtml = `<p>${'&amp;😀'.repeat(20000)}</p>`;

@@ -10,7 +10,7 @@ const LOW_SURROGATE = /[\udc00-\udfff]/;
 
 const getRunText = run => run.text ?? IMAGE_PLACEHOLDER;
 
-const getParagraphLength = ({runs}) =>
+export const getParagraphLength = ({runs}) =>
   1 + sumBy(runs, run => getRunText(run).length);
 
 function halveParagraphs(paragraphs) {

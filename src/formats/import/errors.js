@@ -20,6 +20,10 @@ export class EmptyFileError extends AppError {
   code = 'import.errors.empty';
 }
 
+export class UnsupportedContentError extends AppError {
+  code = 'import.errors.unsupportedContent';
+}
+
 export class UnsupportedEncodingError extends AppError {
   code = 'import.errors.unsupportedEncoding';
 }

@@ -4,8 +4,8 @@ import {MAX_DOCX_FILE_BYTES, MAX_TEXT_FILE_BYTES} from './limits';
 
 /**
  * loadReader resolves to readFile(bytes, reportProgress), which returns
- * {html, omissions?, readImage?}. omissions counts what the reader left out, by
- * kind. readImage(src) returns the bytes of an img of html, or null.
+ * {html, title?, omissions?, readImage?}. omissions counts what the reader left
+ * out, by kind. readImage(src) returns the bytes of an img of html, or null.
  */
 const FILE_FORMATS = [
   {
@@ -16,7 +16,8 @@ const FILE_FORMATS = [
   {
     extensions: ['md', 'markdown'],
     maxBytes: MAX_TEXT_FILE_BYTES,
-    loadReader: async () => (await import('./read_markdown')).readMarkdown,
+    loadReader: async () =>
+      (await import('./markdown/read_markdown')).readMarkdown,
   },
   {
     extensions: ['txt'],

@@ -1,8 +1,9 @@
+import isEmpty from 'lodash/isEmpty';
 import pickBy from 'lodash/pickBy';
 import {decodeDataUrl, ImageCollector} from '../html/image_collector';
 import {isBlankParagraph} from '../html/paragraph';
 import {ParagraphParser} from '../html/parser/paragraph_parser';
-import {EmptyFileError} from './errors';
+import {EmptyFileError, UnsupportedContentError} from './errors';
 import {assertParagraphCount, assertUnpackedSize} from './limits';
 
 const CHUNK_LENGTH = 16384;
@@ -29,8 +30,8 @@ async function parseInChunks(html, resolveImage, reportProgress) {
 }
 
 /**
- * Reads a file of the given format (see file_formats.js). Returns its
- * paragraphs, the images that they refer to, and counts of what was left out.
+ * Reads a file of the given format (see file_formats.js). Returns the title in
+ * its metadata, its paragraphs, their images, and counts of what was left out.
  */
 export async function readManuscript(format, bytes, reportProgress) {
   if (bytes.length === 0) {
@@ -39,7 +40,8 @@ export async function readManuscript(format, bytes, reportProgress) {
   const readFile = await format.loadReader();
   const {
     html,
-    omissions,
+    title,
+    omissions: readerOmissions,
     readImage = decodeDataUrl,
   } = await readFile(bytes, fraction =>
     reportProgress(fraction * READER_PROGRESS_SHARE),
@@ -59,12 +61,14 @@ export async function readManuscript(format, bytes, reportProgress) {
       READER_PROGRESS_SHARE + fraction * (1 - READER_PROGRESS_SHARE),
     ),
   );
+  const omissions = pickBy({
+    ...readerOmissions,
+    images: collector.omittedImageCount,
+  });
   if (paragraphs.every(isBlankParagraph)) {
-    throw new EmptyFileError('the file has no text and no supported image');
+    throw isEmpty(omissions)
+      ? new EmptyFileError('every paragraph is blank')
+      : new UnsupportedContentError('all content is in omissions');
   }
-  return {
-    paragraphs,
-    images: collector.images,
-    omissions: pickBy({...omissions, images: collector.omittedImageCount}),
-  };
+  return {title, paragraphs, images: collector.images, omissions};
 }

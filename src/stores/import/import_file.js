@@ -44,13 +44,13 @@ export async function importFile(
     maxBytes: format.maxBytes,
     reportProgress,
   });
-  const {paragraphs, images, omissions} = await readManuscript(
+  const {title, paragraphs, images, omissions} = await readManuscript(
     format,
     bytes,
     fraction => reportProgress(fraction * READ_PROGRESS_SHARE),
   );
   const draft = await createDraft(paragraphs, {
-    defaultTitle: splitFileName(pickedFile.fileName).baseName,
+    defaultTitle: title || splitFileName(pickedFile.fileName).baseName,
     frontMatterTitle,
     requestKind,
     reportProgress,

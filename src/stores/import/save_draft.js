@@ -1,4 +1,4 @@
-import {serializeBodies} from '../../formats/html/split_body';
+import {serializeInSections} from '../../formats/import/serialize_in_sections';
 import {MAX_TITLE_LENGTH} from '../../utils/limits';
 import {indexById} from '../../utils/record_index';
 import {truncateText} from '../../utils/truncate_text';
@@ -15,9 +15,23 @@ function getPartTitle(title, partIndex) {
   return truncateText(title, MAX_TITLE_LENGTH - suffix.length) + suffix;
 }
 
+/** Returns the fields of each body that paragraphs fill. */
+async function stageBodies(staging, paragraphs, reportProgress) {
+  const bodyFieldsList = [];
+  for (const html of await serializeInSections(paragraphs, reportProgress)) {
+    bodyFieldsList.push(...(await staging.writeBodies([html])));
+    await reportProgress(1);
+  }
+  return bodyFieldsList;
+}
+
 /** Text above the size limit of a body continues in further notes. */
-async function stageNotes(staging, {title, paragraphs}, {folderId}) {
-  const bodyFieldsList = await staging.writeBodies(serializeBodies(paragraphs));
+async function stageNotes(
+  staging,
+  {title, paragraphs},
+  {folderId, reportProgress},
+) {
+  const bodyFieldsList = await stageBodies(staging, paragraphs, reportProgress);
   const items = bodyFieldsList.map((bodyFields, partIndex) =>
     createNoteRecord({
       title: getPartTitle(title, partIndex),
@@ -29,17 +43,26 @@ async function stageNotes(staging, {title, paragraphs}, {folderId}) {
 }
 
 /** Text above the size limit of a body continues on untitled pages. */
-async function stagePages(staging, draftPages, chapterId) {
-  const parts = draftPages.flatMap(({title, paragraphs}) =>
-    serializeBodies(paragraphs).map((html, partIndex) => ({
-      html,
-      title: partIndex === 0 ? title : '',
-    })),
-  );
-  const bodyFieldsList = await staging.writeBodies(parts.map(({html}) => html));
-  return parts.map(({title}, order) =>
-    createPageRecord({chapterId, title, order, ...bodyFieldsList[order]}),
-  );
+async function stagePages(staging, draftPages, {chapterId, reportProgress}) {
+  const pages = [];
+  for (const {title, paragraphs} of draftPages) {
+    const bodyFieldsList = await stageBodies(
+      staging,
+      paragraphs,
+      reportProgress,
+    );
+    bodyFieldsList.forEach((bodyFields, partIndex) =>
+      pages.push(
+        createPageRecord({
+          chapterId,
+          title: partIndex === 0 ? title : '',
+          order: pages.length,
+          ...bodyFields,
+        }),
+      ),
+    );
+  }
+  return pages;
 }
 
 async function stageBook(staging, draft, {folderId, reportProgress}) {
@@ -49,9 +72,11 @@ async function stageBook(staging, draft, {folderId, reportProgress}) {
   );
   const pagesByChapter = [];
   for (const {id, order} of chapters) {
-    await reportProgress(order / chapters.length);
     pagesByChapter.push(
-      await stagePages(staging, draft.chapters[order].pages, id),
+      await stagePages(staging, draft.chapters[order].pages, {
+        chapterId: id,
+        reportProgress: () => reportProgress(order / chapters.length),
+      }),
     );
   }
   return {items: [book], chapters, pages: pagesByChapter.flat()};

@@ -1,18 +1,44 @@
 import escape from 'lodash/escape';
 import identity from 'lodash/identity';
 import MarkdownIt from 'markdown-it';
-import {decodeText} from './decode_text';
-import {NestingTooDeepError} from './errors';
-import {assertLineCount} from './limits';
-import {PAGE_SEPARATOR_HTML} from './page_separator';
+import {NestingTooDeepError} from '../errors';
+import {PAGE_SEPARATOR_HTML} from '../page_separator';
 
 /** markdown-it silently skips the content of blocks nested this deep. */
 const MAX_NESTING = 100;
 
-const FRONT_MATTER = /^---\n([\w-]+:[^]*?)\n(?:---|\.\.\.)(?:\n|$)/;
 const TASK_MARKER = /^\[([ xX])\](?:[ \t]|$)/;
+const FOOTNOTE_DEFINITION = /^\[\^[^\]\s]+\]:/;
 const HIDING_START_TAG =
   /<(iframe|noembed|noframes|noscript|script|style|template|title|xml)\b/gi;
+
+function startsFootnote(state, lineIndex) {
+  return FOOTNOTE_DEFINITION.test(
+    state.getLines(lineIndex, lineIndex + 1, 0, false).trimStart(),
+  );
+}
+
+/** Keeps "[^1]: Ibid." as a paragraph; CommonMark hides it as a link definition. */
+function parseFootnote(state, startLine, endLine, isLookahead) {
+  const isFootnote = startsFootnote(state, startLine);
+  if (isFootnote && !isLookahead) {
+    state.line = startLine + 1;
+    while (
+      state.line < endLine &&
+      !state.isEmpty(state.line) &&
+      state.sCount[state.line] > state.sCount[startLine]
+    ) {
+      state.line += 1;
+    }
+    state.push('paragraph_open', 'p', 1);
+    Object.assign(state.push('inline', '', 0), {
+      content: state.getLines(startLine, state.line, 0, false).trim(),
+      children: [],
+    });
+    state.push('paragraph_close', 'p', -1);
+  }
+  return isFootnote;
+}
 
 function convertTaskMarkers({tokens}) {
   tokens.forEach((token, index) => {
@@ -47,7 +73,8 @@ function renderRawHtml(tokens, index) {
   );
 }
 
-function createMarkdownParser() {
+/** Returns a markdown-it instance for GitHub Flavored Markdown. */
+export function createParser() {
   const parser = new MarkdownIt({
     html: true,
     linkify: true,
@@ -57,22 +84,12 @@ function createMarkdownParser() {
   parser.validateLink = () => true;
   parser.normalizeLink = identity;
   parser.normalizeLinkText = identity;
+  parser.block.ruler.before('reference', 'footnote', parseFootnote, {
+    alt: ['paragraph', 'reference'],
+  });
   parser.core.ruler.after('block', 'task_markers', convertTaskMarkers);
   parser.core.ruler.after('block', 'nesting_depth', assertNestingDepth);
   parser.renderer.rules.html_block = renderRawHtml;
   parser.renderer.rules.html_inline = renderRawHtml;
   return parser;
-}
-
-/** Reads GitHub Flavored Markdown. YAML front matter is kept as a code block. */
-export function readMarkdown(bytes) {
-  const text = decodeText(bytes);
-  assertLineCount(text);
-  const [frontMatter = '', yaml] = text.match(FRONT_MATTER) ?? [];
-  const frontMatterHtml = yaml ? `<pre>${escape(yaml)}</pre>` : '';
-  return {
-    html:
-      frontMatterHtml +
-      createMarkdownParser().render(text.slice(frontMatter.length)),
-  };
 }
