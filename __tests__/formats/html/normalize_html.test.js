@@ -172,6 +172,23 @@ describe('unsafe markup', () => {
     },
   );
 
+  it.each([
+    [
+      'a long URL around many paragraphs',
+      count => `<a href="https://${'a'.repeat(count)}">${'<p>a'.repeat(count)}`,
+    ],
+    [
+      'many empty cells before many nested tables',
+      count =>
+        `<table><tr>${'<td>'.repeat(count)}` +
+        '<td>a<td>b<table><tr><td>c</table>'.repeat(count),
+    ],
+  ])('gives output of linear size for %s', (description, createHtml) => {
+    const getOutputLength = count => normalizeHtml(createHtml(count)).length;
+
+    expect(getOutputLength(1000) / getOutputLength(500)).toBeCloseTo(2, 0);
+  });
+
   it('flattens lists to 9 levels', () => {
     const html = normalizeHtml('<ul><li>a'.repeat(20));
 

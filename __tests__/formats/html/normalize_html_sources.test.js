@@ -30,6 +30,12 @@ describe('Word', () => {
     expect(normalizeHtml(html)).toBe('<p>a.  b</p><p><br /></p>');
   });
 
+  it('restores a blank paragraph of a fragment without a body', () => {
+    const html = '<p class=MsoNormal><o:p>&nbsp;</o:p></p>';
+
+    expect(normalizeHtml(html)).toBe('<p><br /></p>');
+  });
+
   it('joins the one-item lists of Word for the web', () => {
     const html = `<div><ol start="1"><li data-aria-level="1"><p>a</p></li></ol></div>
       <div><ol start="1"><li data-aria-level="2"><p>b</p></li></ol></div>
@@ -122,7 +128,39 @@ it.each([
   expect(normalizeHtml(html)).toBe('<pre><code>a\n\n  b</code></pre>');
 });
 
+it.each([
+  [
+    'PowerPoint',
+    `<div><span style='mso-special-format:"numbullet3\\,1"'>1.</span>a</div>
+     <div class=O1><span style='mso-special-format:bullet'>v</span>b</div>`,
+  ],
+  [
+    'a Google Docs file',
+    '<ol class="c1 lst-kix_a1-0"><li>a</li></ol><ul class="c1 lst-kix_a1-1"><li>b</li></ul>',
+  ],
+  [
+    'Quill',
+    '<ol><li>a</li><li data-list="bullet" class="ql-indent-1">b</li></ol>',
+  ],
+])('keeps a nested list from %s', (source, html) => {
+  expect(normalizeHtml(html)).toBe('<ol><li>a<ul><li>b</li></ul></li></ol>');
+});
+
 describe('chat apps', () => {
+  it('keeps a citation badge within its sentence', () => {
+    const html =
+      'a<span style="display:inline-flex"><span style="display:flex">b</span></span>c';
+
+    expect(normalizeHtml(html)).toBe('<p>a b c</p>');
+  });
+
+  it('keeps one copy of a KaTeX formula', () => {
+    const html =
+      '<span class="katex-mathml"><math><mi>x</mi></math></span><span class="katex-html">x</span>';
+
+    expect(normalizeHtml(html)).toBe('<p>x</p>');
+  });
+
   it('keeps the newlines of pre-wrap text', () => {
     const html = '<span style="white-space: pre-wrap">a\n\n  b</span>';
 
@@ -157,6 +195,12 @@ describe('web pages', () => {
       '<title>a</title><p hidden>b</p><p>c<span style="display:none">d</span></p>';
 
     expect(normalizeHtml(html)).toBe('<p>c</p>');
+  });
+
+  it('separates the numbers of a MathML fraction', () => {
+    const html = '<math><mfrac><mn>1</mn><mn>2</mn></mfrac></math>';
+
+    expect(normalizeHtml(html)).toBe('<p>1 2</p>');
   });
 
   it('separates flex items and buttons', () => {

@@ -1,6 +1,9 @@
 /** The CSS properties that affect the canonical form. */
 const RELEVANT_PROPERTY =
-  /^(font(-weight|-style|-family)?|text-(align|decoration(-line)?)|vertical-align|white-space(-collapse)?|display|list-style(-type)?|mso-(list|spacerun|hide)|--?en-(checked|codeblock))$/;
+  /^(font(-weight|-style|-family)?|text-(align|decoration(-line)?)|vertical-align|white-space(-collapse)?|display|list-style(-type)?|mso-(list|spacerun|hide|special-format)|--?en-(checked|codeblock))$/;
+
+/** A rule's value is tested again for each element that the rule matches. */
+const MAX_VALUE_LENGTH = 200;
 
 const PROPERTY_ALIASES = {
   'text-decoration-line': 'text-decoration',
@@ -30,7 +33,10 @@ export function parseDeclarations(cssText) {
     const [name, rawValue] = declaration.split(':');
     const property = name.trim();
     if (rawValue && RELEVANT_PROPERTY.test(property)) {
-      const value = rawValue.replace('!important', '').trim();
+      const value = rawValue
+        .replace('!important', '')
+        .trim()
+        .slice(0, MAX_VALUE_LENGTH);
       if (property === 'font') {
         Object.assign(style, expandFontShorthand(value));
       } else {

@@ -14,10 +14,11 @@ export function createRootContext() {
     name: '',
     style: {},
     layout: 'block',
-    block: {keepsBlankText: false},
+    block: {keepsBlankText: false, classNames: []},
     marks: NO_MARKS,
     whiteSpaceMode: 'typed',
     isPreformatted: false,
+    isInInlineBlock: false,
     isWordMarker: false,
     alignment: null,
     headingLevel: null,
@@ -43,7 +44,10 @@ function getAlignment({name, attributes, style}, parent) {
   return alignment === 'left' || alignment === 'start' ? null : alignment;
 }
 
-function getHeadingLevel({name, attributes}) {
+function getHeadingLevel({name, attributes, classNames}) {
+  if (classNames.includes('msotitle')) {
+    return 1;
+  }
   if (attributes.role === 'heading') {
     return Number(attributes['aria-level']) || 2;
   }
@@ -85,19 +89,25 @@ function enterTablePart(context, {name}) {
 
 /** Returns the formats and containers that apply to the content of element. */
 export function createElementContext(element, parent) {
-  const layout = getElementLayout(element, parent.style);
+  const layout = getElementLayout(element, parent);
   const context = {
     ...parent,
     name: element.name,
     style: element.style,
-    layout: parent.layout === 'hidden' ? 'hidden' : layout,
+    layout,
+    isInInlineBlock:
+      parent.isInInlineBlock || /^inline-/.test(element.style.display ?? ''),
     marks: getElementMarks(element, parent.marks),
     whiteSpaceMode: getWhiteSpaceMode(element, layout, parent.whiteSpaceMode),
     isWordMarker: parent.isWordMarker || element.style['mso-list'] === 'ignore',
     isTaskCheckbox: false,
   };
   if (layout === 'block') {
-    context.block = {keepsBlankText: ['p', 'li'].includes(element.name)};
+    context.block = {
+      keepsBlankText: ['p', 'li'].includes(element.name),
+      classNames: element.classNames,
+    };
+    context.isInInlineBlock = false;
     context.isWordMarker = false;
     context.alignment = getAlignment(element, parent);
     context.headingLevel = getHeadingLevel(element) ?? parent.headingLevel;

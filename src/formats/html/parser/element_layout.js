@@ -1,3 +1,5 @@
+import {isSlideMarker} from './list_items';
+
 const createNameSet = names => new Set(names.trim().split(/\s+/));
 
 const HIDDEN_TAGS = createNameSet(`
@@ -12,23 +14,32 @@ const BLOCK_TAGS = createNameSet(`
   pre search section summary table tbody td textarea tfoot th thead tr ul xmp
 `);
 
-/** Inline elements that are drawn as boxes of their own; `text` is SVG's. */
-const BOX_TAGS = createNameSet('button input select text');
+/** Inline elements of HTML, SVG and MathML that are drawn as boxes of their own. */
+const BOX_TAGS = createNameSet('button input select text mi mn mo mtext');
 
 const BLOCK_DISPLAY = /^(block|flex|grid|flow-root|list-item|table)/;
+
+function isHidden(element) {
+  const {name, attributes, classNames, style} = element;
+  const hasHiddenAttribute = ['', 'hidden'].includes(attributes.hidden);
+  return (
+    HIDDEN_TAGS.has(name) ||
+    (style.display ? style.display === 'none' : hasHiddenAttribute) ||
+    style['mso-hide'] === 'all' ||
+    isSlideMarker(element) ||
+    // KaTeX repeats each formula for screen readers.
+    classNames.includes('katex-mathml')
+  );
+}
 
 /**
  * Returns how an element separates its text from its neighbours':
  * 'hidden', 'block' (by a line break), 'box' (by a space) or 'inline' (not).
  */
-export function getElementLayout({name, attributes, style}, parentStyle) {
+export function getElementLayout(element, parent) {
+  const {name, attributes, style} = element;
   const display = style.display ?? '';
-  if (
-    HIDDEN_TAGS.has(name) ||
-    display === 'none' ||
-    style['mso-hide'] === 'all' ||
-    attributes.hidden === ''
-  ) {
+  if (parent.layout === 'hidden' || isHidden(element)) {
     return 'hidden';
   }
   if (name === 'div' && display.startsWith('inline')) {
@@ -36,14 +47,13 @@ export function getElementLayout({name, attributes, style}, parentStyle) {
   }
   const isSlackBreak = attributes['data-stringify-type'] === 'paragraph-break';
   const isPellCodeLine = name === 'code' && 'type' in attributes;
-  if (
-    BLOCK_TAGS.has(name) ||
-    BLOCK_DISPLAY.test(display) ||
-    isSlackBreak ||
-    isPellCodeLine
-  ) {
+  if (BLOCK_TAGS.has(name) || isSlackBreak || isPellCodeLine) {
     return 'block';
   }
-  const isFlexItem = /flex|grid/.test(parentStyle.display ?? '');
+  if (BLOCK_DISPLAY.test(display)) {
+    // The parts of a badge or formula do not end the sentence around it.
+    return parent.isInInlineBlock ? 'box' : 'block';
+  }
+  const isFlexItem = /flex|grid/.test(parent.style.display ?? '');
   return BOX_TAGS.has(name) || isFlexItem ? 'box' : 'inline';
 }

@@ -4,6 +4,9 @@ const MAX_LIST_DEPTH = 9;
 const LIST_TAGS = ['ul', 'ol', 'menu', 'dir'];
 const WORD_LIST_STYLE = /^(l\d+) level(\d+)/;
 
+/** Google Docs' HTML files, Quill and PowerPoint state a level, from 0, as a class. */
+const LEVEL_CLASS = /^(?:lst-kix_\w+-|ql-indent-|o)\d$/;
+
 const CHECKED_STATES = new Map([
   ['true', true],
   ['checked', true],
@@ -17,6 +20,11 @@ function findCheckedState(values) {
   return (
     CHECKED_STATES.get(values.find(value => CHECKED_STATES.has(value))) ?? null
   );
+}
+
+function getClassDepth(classNames) {
+  const levelClass = classNames.find(className => LEVEL_CLASS.test(className));
+  return levelClass ? Number(levelClass.at(-1)) + 1 : 1;
 }
 
 export function createListItem({
@@ -34,7 +42,11 @@ export function parseList({name, attributes, classNames}, parent) {
     return null;
   }
   const isOrdered = name === 'ol';
-  const depth = Math.max(parent.list?.depth ?? 0, parent.item?.depth ?? 0) + 1;
+  const parentDepth = Math.max(
+    parent.list?.depth ?? 0,
+    parent.item?.depth ?? 0,
+  );
+  const depth = Math.max(parentDepth + 1, getClassDepth(classNames));
   // Notion and Word for the web wrap every item in a list of its own.
   const isContinuation = isOrdered
     ? Number(attributes.start) > 1
@@ -44,13 +56,16 @@ export function parseList({name, attributes, classNames}, parent) {
 }
 
 /** Returns the item that an li or a Word list paragraph starts, or null. */
-export function parseListItem({name, attributes, style}, parent) {
+export function parseListItem({name, attributes, classNames, style}, parent) {
   if (name === 'li') {
     const statedDepth =
       attributes['aria-level'] ?? attributes['data-aria-level'];
     return createListItem({
       ...parent.list,
-      depth: Math.max(parent.list?.depth ?? 1, parseInt(statedDepth, 10) || 1),
+      depth: Math.max(
+        parent.list?.depth ?? 1,
+        parseInt(statedDepth, 10) || getClassDepth(classNames),
+      ),
       // Quill writes every kind of list as an ol.
       isOrdered: parent.list?.isOrdered && attributes['data-list'] !== 'bullet',
       isChecked: findCheckedState([
@@ -65,6 +80,22 @@ export function parseListItem({name, attributes, style}, parent) {
   return wordMatch
     ? createListItem({list: wordMatch[1], depth: Number(wordMatch[2])})
     : null;
+}
+
+/** PowerPoint writes no list elements, only a marker at the start of each line. */
+export function isSlideMarker({style}) {
+  return /bullet/.test(style['mso-special-format'] ?? '');
+}
+
+/** Returns the item that a slide marker starts in block; null for a hidden marker. */
+export function parseSlideMarker({style}, block) {
+  const format = style['mso-special-format'];
+  return format.includes('nobullet')
+    ? null
+    : createListItem({
+        depth: getClassDepth(block.classNames),
+        isOrdered: format.includes('numbullet'),
+      });
 }
 
 /** Returns the state of an element that draws a checkbox; null for other elements. */

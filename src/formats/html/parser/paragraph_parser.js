@@ -4,7 +4,14 @@ import mapValues from 'lodash/mapValues';
 import {NO_MARKS} from '../paragraph';
 import {createElementContext, createRootContext} from './element_context';
 import {createImageRun, resolveMediaImage} from './image_run';
-import {createListItem, getWordMarkerKind, parseCheckbox} from './list_items';
+import {applyLinkBudget} from './link_budget';
+import {
+  createListItem,
+  getWordMarkerKind,
+  isSlideMarker,
+  parseCheckbox,
+  parseSlideMarker,
+} from './list_items';
 import {ParagraphBuilder} from './paragraph_builder';
 import {splitSourceText} from './source_text';
 import {StyleSheet} from './style_sheet';
@@ -28,6 +35,7 @@ export class ParagraphParser {
   context = createRootContext();
   parentContexts = [];
   pendingText = '';
+  sourceLength = 0;
 
   /** Matches the start of the next text if the last tag makes it syntax. */
   ignoredPrefix = null;
@@ -44,6 +52,7 @@ export class ParagraphParser {
   }
 
   write(htmlChunk) {
+    this.sourceLength += htmlChunk.length;
     this.htmlParser.write(htmlChunk);
   }
 
@@ -52,6 +61,7 @@ export class ParagraphParser {
     this.htmlParser.end();
     this.flushText();
     this.builder.endParagraph();
+    applyLinkBudget(this.builder.paragraphs, this.sourceLength);
     return joinTableRows(this.builder.paragraphs);
   }
 
@@ -77,6 +87,8 @@ export class ParagraphParser {
     }
     if (this.context.layout !== 'hidden') {
       this.addElementContent(element);
+    } else if (isSlideMarker(element) && !parent.isPreformatted) {
+      this.builder.pendingItem = parseSlideMarker(element, parent.block);
     }
   }
 

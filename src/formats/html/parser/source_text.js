@@ -31,7 +31,8 @@ export function getWhiteSpaceMode(element, layout, parentMode) {
     return 'preserved';
   }
   const isForeignBlock =
-    layout === 'block' && !EDITOR_BLOCK_TAGS.includes(name);
+    layout === 'block' &&
+    (!EDITOR_BLOCK_TAGS.includes(name) || /^mso/.test(classNames[0] ?? ''));
   if (
     /^(normal|nowrap)/.test(value) ||
     (isForeignBlock && parentMode === 'typed')

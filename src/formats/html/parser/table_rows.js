@@ -1,6 +1,9 @@
 import {groupAdjacent} from '../group_adjacent';
 import {NO_MARKS} from '../paragraph';
 
+/** The number of columns that a Word table can have. */
+const MAX_TAB_COUNT = 63;
+
 /** A row of a layout table has several blocks in a cell; a data row does not. */
 function isDataRow(paragraphs) {
   return paragraphs.every(
@@ -12,7 +15,10 @@ function isDataRow(paragraphs) {
 function joinCells(paragraphs) {
   const runs = paragraphs.flatMap((paragraph, index) => {
     const previousIndex = paragraphs[index - 1]?.cell.index ?? 0;
-    const tabCount = Math.abs(paragraph.cell.index - previousIndex);
+    const tabCount = Math.min(
+      Math.abs(paragraph.cell.index - previousIndex),
+      MAX_TAB_COUNT,
+    );
     const separator = {marks: NO_MARKS, text: '\t'.repeat(tabCount)};
     return tabCount > 0 ? [separator, ...paragraph.runs] : paragraph.runs;
   });
