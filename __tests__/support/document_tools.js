@@ -45,14 +45,23 @@ export function convertDocx(docxBytes, extension) {
   });
 }
 
-/** Prints the request of a renderPdf call with Chromium and returns the PDF's bytes. */
-export function printToPdf({html, pageWidth, pageHeight, margin}) {
+/**
+ * Prints the request of a renderPdf call with Chromium and returns the PDF's
+ * bytes. base64ByFileName holds the files that html refers to.
+ */
+export function printToPdf(
+  {html, pageWidth, pageHeight, margin},
+  base64ByFileName = {},
+) {
   const pageStyle = `<style>@page {size: ${pageWidth}pt ${pageHeight}pt; margin: ${margin}pt}</style>`;
   const {executablePath, args} = getChromiumLaunchOptions();
   return withTemporaryFile(
     'book.html',
     html + pageStyle,
     (filePath, directory) => {
+      for (const [fileName, base64] of Object.entries(base64ByFileName)) {
+        fs.writeFileSync(path.join(directory, fileName), base64, 'base64');
+      }
       const pdfPath = path.join(directory, 'book.pdf');
       runProgram(executablePath, [
         ...args,
@@ -68,19 +77,20 @@ export function printToPdf({html, pageWidth, pageHeight, margin}) {
   );
 }
 
-/**
- * Reads a PDF with Poppler. Returns the text of each page, and `layoutXml`,
- * which has each line's position, font and links, and each image's size, in points.
- */
-export function readPdf(pdfBytes) {
+export function readPdfPageTexts(pdfBytes) {
+  return withTemporaryFile('book.pdf', pdfBytes, filePath =>
+    runProgram('pdftotext', ['-layout', filePath, '-'])
+      .split('\f')
+      .slice(0, -1),
+  );
+}
+
+/** Returns Poppler's XML of each line's font and links, and each image's size in points. */
+export function readPdfLayout(pdfBytes) {
   return withTemporaryFile('book.pdf', pdfBytes, (filePath, directory) => {
-    const text = runProgram('pdftotext', ['-layout', filePath, '-']);
     const xmlPath = path.join(directory, 'layout.xml');
     runProgram('pdftohtml', ['-xml', '-zoom', '1', filePath, xmlPath]);
-    return {
-      pageTexts: text.split('\f').slice(0, -1),
-      layoutXml: fs.readFileSync(xmlPath, 'utf8'),
-    };
+    return fs.readFileSync(xmlPath, 'utf8');
   });
 }
 
@@ -88,9 +98,10 @@ export function readPdf(pdfBytes) {
 export function checkEpub(epubBytes) {
   const jarPath = process.env.EPUBCHECK_JAR ?? DEFAULT_EPUBCHECK_JAR;
   return withTemporaryFile('book.epub', epubBytes, filePath => {
+    // Without the optimizing compiler, a short run takes half the CPU time.
     const {error, stdout, stderr} = spawnSync(
       'java',
-      ['-jar', jarPath, '--quiet', filePath],
+      ['-XX:TieredStopAtLevel=1', '-jar', jarPath, '--quiet', filePath],
       {encoding: 'utf8'},
     );
     if (error) {

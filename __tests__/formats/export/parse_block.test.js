@@ -31,9 +31,9 @@ it('counts a final br as the end of an empty line, not as a break', () => {
 it('passes the id, size and description of an image to resolveImage', () => {
   const html = '<p><img src="media:m1" width="40" alt="&quot;a&quot;" /></p>';
 
-  expect(parseBlock(html, reference => reference).runs).toEqual([
-    {mediaId: 'm1', width: 40, height: null, alt: '"a"'},
-  ]);
+  expect(parseBlock(html, {resolveImage: reference => reference}).runs).toEqual(
+    [{mediaId: 'm1', width: 40, height: null, alt: '"a"'}],
+  );
 });
 
 it('reads the state and alignment of each list item', () => {

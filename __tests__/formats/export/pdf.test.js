@@ -89,6 +89,16 @@ it("takes each paragraph's direction from its first letter", async () => {
   expect(listAttributes(html, 'p')).toEqual([{dir: 'rtl'}, {dir: 'ltr'}]);
 });
 
+it('gives a paragraph without letters the direction of the one above', async () => {
+  const html = await exportHtml({html: '<p>1</p><p>שלום</p><p>* * *</p>'});
+
+  expect(listAttributes(html, 'p').map(({dir}) => dir)).toEqual([
+    'ltr',
+    'rtl',
+    'rtl',
+  ]);
+});
+
 it('keeps the running title inside its CSS string', async () => {
   const html = await exportHtml({title: '"}</style>', chapters: []});
 

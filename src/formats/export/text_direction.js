@@ -1,7 +1,8 @@
-/** The Unicode blocks of right-to-left scripts, from Hebrew to Arabic Extended-A. */
-const RTL_RANGES = '\\u0590-\\u08FF\\uFB1D-\\uFDFF\\uFE70-\\uFEFC';
-const RTL_CHARACTER = new RegExp(`[${RTL_RANGES}]`);
-const LETTER = /\p{L}/u;
+import {
+  RTL_CHARACTER,
+  RTL_RANGES,
+  getTextDirection,
+} from '../../utils/text_direction';
 
 /** Each captures a stretch of one direction with the spaces and punctuation inside it. */
 const RTL_SEGMENT = new RegExp(
@@ -15,7 +16,7 @@ const LTR_SEGMENT = new RegExp(
 
 /** As with dir="auto", the first letter of text decides. */
 export function isRightToLeftText(text) {
-  return RTL_CHARACTER.test(LETTER.exec(text)?.[0] ?? '');
+  return getTextDirection(text) === 'rtl';
 }
 
 /**

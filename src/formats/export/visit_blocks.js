@@ -51,10 +51,12 @@ function isProse(block) {
 }
 
 async function visitHtml(html, {manuscript, advanceProgress}, visitBlock) {
-  const resolveImage = reference => createImageRun(reference, manuscript);
+  const scope = {
+    resolveImage: reference => createImageRun(reference, manuscript),
+  };
   let followsProse = false;
   for (const blockHtml of splitBlocks(html)) {
-    const block = parseBlock(blockHtml, resolveImage);
+    const block = parseBlock(blockHtml, scope);
     block.isIndented = manuscript.isBook && followsProse && isProse(block);
     followsProse = isProse(block);
     await visitBlock(block);
