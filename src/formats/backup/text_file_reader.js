@@ -1,7 +1,7 @@
 /* global atob */
 import {InvalidBackupError} from './backup_errors';
 
-const DEFAULT_CHUNK_BYTES = 192 * 1024;
+const DEFAULT_CHUNK_BYTES = 96 * 1024;
 
 // Both describe UTF-8 in a byte string, which has one character per byte.
 const BYTE_ORDER_MARK = '\xef\xbb\xbf';

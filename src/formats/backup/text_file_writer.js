@@ -1,7 +1,7 @@
 import {encodeBase64, encodeUtf8} from '../../utils/bytes';
 import {assertBackupSize} from './size_checks';
 
-const FLUSH_LENGTH = 192 * 1024;
+const FLUSH_LENGTH = 96 * 1024;
 
 /**
  * Creates an empty file at path and returns a buffered UTF-8 writer for it.

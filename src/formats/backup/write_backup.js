@@ -11,7 +11,7 @@ import {assertBackupSize, assertFreeSpace} from './size_checks';
 import {createTextFileWriter} from './text_file_writer';
 
 /** A multiple of 3, so that only a file's last chunk has base64 padding. */
-const MEDIA_CHUNK_BYTES = 144 * 1024;
+const MEDIA_CHUNK_BYTES = 72 * 1024;
 
 /** Settings that describe this device and not the library. */
 const DEVICE_SETTINGS = ['lastBackupAt'];
