@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {ScreenList} from '../components/controls/screen_list';
 import {SearchField} from '../components/controls/search_field';
 import {FontCategoryFilter} from '../components/settings/font_category_filter';
@@ -14,15 +14,14 @@ import {SYSTEM_FONT_FAMILY} from '../utils/settings';
 
 const SYSTEM_FONT = {family: SYSTEM_FONT_FAMILY};
 
-/** A fraction of the window, so that a short window leaves room for the list. */
-const SAMPLE_HEIGHT_FRACTION = 0.14;
+const SAMPLE_PADDING = 26;
 
 const renderFont = ({item}) => <FontCell metadata={item} />;
 
 export const FontPickerScreen = observer(function FontPickerScreen() {
   const {t} = useTranslation();
-  const {fontStore} = useStores();
-  const {height: windowHeight} = useWindowDimensions();
+  const {fontStore, settingsStore} = useStores();
+  const {fontSize, lineHeight} = settingsStore;
   const columnStyle = useColumnStyle();
   const listRef = useRef(null);
   const [filter, setFilter] = useState({query: '', category: null});
@@ -42,7 +41,10 @@ export const FontPickerScreen = observer(function FontPickerScreen() {
   return (
     <>
       <View style={[columnStyle, styles.header]}>
-        <WritingSample height={windowHeight * SAMPLE_HEIGHT_FRACTION} />
+        <WritingSample
+          text={t('settings.sample.line')}
+          height={fontSize * lineHeight + SAMPLE_PADDING}
+        />
         <SearchField
           label={t('settings.fonts.search')}
           value={filter.query}

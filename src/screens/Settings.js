@@ -20,7 +20,10 @@ export const SettingsScreen = observer(function SettingsScreen() {
   return (
     <ScrollColumn style={styles.column}>
       <SettingsSection title={t('settings.writing')}>
-        <WritingSample height={SAMPLE_HEIGHT} />
+        <WritingSample
+          text={t('settings.sample.text')}
+          height={SAMPLE_HEIGHT}
+        />
         <WritingSettings />
       </SettingsSection>
       <SettingsSection title={t('settings.theme')}>

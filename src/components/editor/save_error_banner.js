@@ -1,3 +1,4 @@
+import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -5,8 +6,8 @@ import {useStyles} from '../../theme/theme_context';
 import {CARD_RADIUS} from '../../theme/tokens';
 import {AppText} from '../controls/app_text';
 import {ErrorText} from '../controls/error_text';
+import {IconButton} from '../controls/icon_button';
 import {getErrorMessage} from '../error_message';
-import {BarButton} from '../keyboard/bar_button';
 import {useAction} from '../use_action';
 import {useEditor} from './editor_context';
 import {TEXT_COLUMN_STYLE} from './text_column_style';
@@ -33,7 +34,9 @@ export const SaveErrorBanner = observer(function SaveErrorBanner() {
             {t('editor.unsaved.notice')}
           </AppText>
         </View>
-        <BarButton
+        <IconButton
+          icon={RotateCwIcon}
+          color="accent"
           label={t('common.retry')}
           onPress={() => runAction(document.saveEdits)}
         />
@@ -54,6 +57,6 @@ const createStyles = colors =>
       padding: 4,
       paddingStart: 12,
     },
-    text: {flex: 1, minWidth: '50%'},
+    text: {flex: 1},
     error: {fontWeight: '600'},
   });

@@ -22,6 +22,7 @@ export const TitleField = observer(function TitleField() {
 
   return (
     <AppTextInput
+      multiline
       aria-label={t('common.title')}
       autoFocus={!document.isStored && !document.isRemoved}
       enterKeyHint="next"
@@ -39,6 +40,11 @@ export const TitleField = observer(function TitleField() {
 });
 
 const styles = StyleSheet.create({
-  input: {fontSize: 24, fontWeight: '700', paddingVertical: 4},
+  input: {
+    fontSize: 24,
+    fontWeight: '700',
+    maxHeight: '25%',
+    paddingVertical: 4,
+  },
   hidden: {display: 'none'},
 });

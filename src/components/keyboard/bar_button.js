@@ -6,7 +6,7 @@ import {Touchable} from '../controls/touchable';
 export function BarButton({label, color = 'accent', style, ...props}) {
   return (
     <Touchable style={[styles.button, style]} {...props}>
-      <AppText variant="label" color={color} numberOfLines={1}>
+      <AppText variant="label" color={color}>
         {label}
       </AppText>
     </Touchable>
