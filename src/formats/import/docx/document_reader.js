@@ -1,9 +1,11 @@
 import {zipSync} from 'fflate';
 import mapValues from 'lodash/mapValues';
+import memoize from 'lodash/memoize';
 import pickBy from 'lodash/pickBy';
 import sumBy from 'lodash/sumBy';
 import mammoth from 'mammoth';
 import {decodeUtf8, encodeUtf8} from '../../../utils/bytes';
+import {ParagraphTable} from './paragraph_table';
 import {PropertyTable} from './property_table';
 import {simplifyXml} from './simplify_xml';
 import {splitDocumentXml} from './split_document_xml';
@@ -78,6 +80,7 @@ export async function readDocument(parts, archivePaths, reportProgress) {
   const tables = {
     textTable: new TextTable(),
     propertyTable: new PropertyTable(),
+    paragraphTable: new ParagraphTable(),
   };
   const models = [];
   for (const chunkXml of chunks) {
@@ -89,9 +92,16 @@ export async function readDocument(parts, archivePaths, reportProgress) {
     });
     models.push(model);
   }
+  const {textTable, propertyTable, paragraphTable} = tables;
+  const restoreNote = memoize(
+    note => note && paragraphTable.restoreParagraphs(note.body),
+  );
   return {
-    blocks: models.flatMap(model => model.children),
-    notes: models[0].notes,
-    ...tables,
+    blocks: paragraphTable.restoreParagraphs(
+      models.flatMap(model => model.children),
+    ),
+    getNoteBlocks: reference => restoreNote(models[0].notes.resolve(reference)),
+    textTable,
+    propertyTable,
   };
 }

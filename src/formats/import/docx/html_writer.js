@@ -17,9 +17,9 @@ export class HtmlWriter {
   noteNumbers = new Map();
   paragraphWriter = new ParagraphWriter();
 
-  constructor({formatResolver, notes, textTable}) {
+  constructor({formatResolver, getNoteBlocks, textTable}) {
     this.formatResolver = formatResolver;
-    this.notes = notes;
+    this.getNoteBlocks = getNoteBlocks;
     this.textTable = textTable;
   }
 
@@ -38,7 +38,7 @@ export class HtmlWriter {
       if (joinsNext && blocks[index + 1]?.type === 'paragraph') {
         return [];
       }
-      const children = pendingBlocks.flatMap(part => part.children ?? []);
+      const children = pendingBlocks.flatMap(part => part.children);
       pendingBlocks = [];
       return [{...block, children}];
     });
@@ -57,7 +57,7 @@ export class HtmlWriter {
     // A note can cite a further note, which extends pendingNotes during the loop.
     for (const note of this.pendingNotes) {
       const label = {type: 'text', value: `[${this.noteNumbers.get(note)}]\n`};
-      const blocks = this.joinParagraphs(note.body);
+      const blocks = this.joinParagraphs(note);
       blocks[0]?.children.unshift(label);
       html += this.writeElements(blocks, {});
     }
@@ -116,7 +116,7 @@ export class HtmlWriter {
   }
 
   writeNoteReference(reference) {
-    const note = this.notes.resolve(reference);
+    const note = this.getNoteBlocks(reference);
     if (!note) {
       return '';
     }

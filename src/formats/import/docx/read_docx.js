@@ -9,11 +9,11 @@ import {HtmlWriter} from './html_writer';
 import {readParts} from './read_parts';
 
 async function writeHtml(
-  {blocks, notes, textTable},
+  {blocks, getNoteBlocks, textTable},
   formatResolver,
   reportProgress,
 ) {
-  const writer = new HtmlWriter({formatResolver, notes, textTable});
+  const writer = new HtmlWriter({formatResolver, getNoteBlocks, textTable});
   const isQuoted = block => writer.getBlockFormat(block).role === 'quote';
   let html = '';
   for (const section of groupAdjacent(

@@ -15,7 +15,7 @@ const IGNORED_TAG = new RegExp(
 
 /** Markup that a body cannot hold. It is most of a file, and of mammoth's time. */
 const UNUSED_ELEMENT =
-  /<w:(?:bCs|bookmarkEnd|bookmarkStart|color|iCs|ind|kern|lang|noProof|proofErr|rFonts|rtl|shd|spacing|sz|szCs|vMerge)\b[^<>]*\/>/g;
+  /<w:(?:bCs|bookmarkEnd|bookmarkStart|color|iCs|ind|kern|lang|lastRenderedPageBreak|noProof|proofErr|rFonts|rtl|shd|spacing|sz|szCs|vMerge)\b[^<>]*\/>/g;
 const TAG_WITH_UNUSED_ATTRIBUTES =
   /(<w:[pr])(?: (?:w:rsid\w+|w14:\w+Id)="\w*")+/g;
 
@@ -81,9 +81,9 @@ function mergeEqualRuns(xml) {
 
 /**
  * Prepares WordprocessingML for mammoth: rewrites what it would drop or join,
- * removes unused markup, and moves text and properties to their tables.
+ * removes unused markup, and moves content to the tables.
  */
-export function simplifyXml(xml, {textTable, propertyTable}) {
+export function simplifyXml(xml, {textTable, propertyTable, paragraphTable}) {
   const simplifiedXml = hoistTextBoxes(textTable.extractTexts(xml))
     .replace(UNUSED_ELEMENT, '')
     .replace(TAG_WITH_UNUSED_ATTRIBUTES, '$1')
@@ -91,7 +91,8 @@ export function simplifyXml(xml, {textTable, propertyTable}) {
       IGNORED_TAG,
       (tag, prefix, name) => prefix + EQUIVALENT_TAG_NAMES[name],
     );
-  return mergeEqualRuns(
-    propertyTable.extractProperties(expandSimpleFields(simplifiedXml)),
+  const structureXml = propertyTable.extractProperties(
+    expandSimpleFields(simplifiedXml),
   );
+  return paragraphTable.extractParagraphs(mergeEqualRuns(structureXml));
 }
