@@ -90,8 +90,9 @@ export const MediaStore = types.model('MediaStore').actions(self => {
      * html is canonical, and document owns every image in it.
      */
     async storePastedContent(document, pastedContent) {
-      const {html, images, omittedImageCount} =
-        parsePastedContent(pastedContent);
+      const {html, images, omittedImageCount} = await parsePastedContent(
+        pastedContent,
+      );
       const referencedIds = difference(
         uniq(listImages(html).map(image => image.mediaId)),
         images.map(image => image.id),

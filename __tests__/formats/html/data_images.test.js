@@ -8,8 +8,8 @@ import {IMAGE_FILES} from '../../support/export_fixtures';
 const {dataBase64} = IMAGE_FILES.png;
 const PNG_URL = `data:image/png;base64,${dataBase64}`;
 
-it('replaces a data URL by the id of an image to store', () => {
-  const {html, images} = extractDataImages(`<img src="${PNG_URL}">`);
+it('replaces a data URL by the id of an image to store', async () => {
+  const {html, images} = await extractDataImages(`<img src="${PNG_URL}">`);
 
   expect(images).toEqual([
     {
@@ -31,14 +31,14 @@ it.each([
   ['line breaks', PNG_URL.replace('AAAA', 'AA\r\n AA')],
   ['percent escapes', PNG_URL.replace('==', '%3D%3D')],
   ['no padding', PNG_URL.replace('==', '')],
-])('reads a data URL with %s', (description, url) => {
-  const {images} = extractDataImages(`<img src="${url}">`);
+])('reads a data URL with %s', async (description, url) => {
+  const {images} = await extractDataImages(`<img src="${url}">`);
 
   expect(images).toMatchObject([{mime: 'image/png', dataBase64}]);
 });
 
-it('derives the height from a stated width', () => {
-  const {images} = extractDataImages(`<img src="${PNG_URL}" width="32">`);
+it('derives the height from a stated width', async () => {
+  const {images} = await extractDataImages(`<img src="${PNG_URL}" width="32">`);
 
   expect(images).toMatchObject([{width: 32, height: 24}]);
 });
@@ -47,22 +47,31 @@ it.each([
   'data:image/png;base64,!',
   'data:image/svg+xml,<svg/>',
   'file:///a.png',
-])('counts %s as omitted', src => {
-  expect(extractDataImages(`a<img src="${src}">`)).toEqual({
+])('counts %s as omitted', async src => {
+  expect(await extractDataImages(`a<img src="${src}">`)).toEqual({
     html: '<p>a</p>',
     images: [],
     omittedImageCount: 1,
   });
 });
 
-it('stores neither media images nor the images of emoji and checkboxes', () => {
+it('stores neither media images nor the images of emoji and checkboxes', async () => {
   const rawHtml = `<img src="${PNG_URL}" aria-roledescription="checkbox"><img src="${PNG_URL}" alt="😀"><img src="media:a">`;
 
-  expect(extractDataImages(rawHtml)).toEqual({
+  expect(await extractDataImages(rawHtml)).toEqual({
     html: '<ul><li data-checked="false">😀<img src="media:a" /></li></ul>',
     images: [],
     omittedImageCount: 0,
   });
+});
+
+it('keeps the lists and quotes of a long text whole', async () => {
+  const items = '<li>The mill cannot grind</li>'.repeat(500);
+  const expectedHtml = `<ol>${items}</ol><p>a</p><blockquote><ol>${items}</ol><p>b</p></blockquote>`;
+
+  const {html} = await extractDataImages(expectedHtml);
+
+  expect(html).toBe(expectedHtml);
 });
 
 it('omits an image above the size limit', () => {

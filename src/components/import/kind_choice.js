@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../controls/button';
-import {AppText} from '../controls/app_text';
+import {LiveText} from '../controls/live_text';
 import {ICONS_BY_KIND} from '../record_display';
 import {FileCard} from './file_card';
 
@@ -22,7 +22,7 @@ export function KindChoice({
         title={title}
         details={[counts.join(t('common.listSeparator'))]}
       />
-      <AppText aria-live="polite">{t('import.hasChapters')}</AppText>
+      <LiveText>{t('import.hasChapters')}</LiveText>
       <Button label={t('import.asBook')} onPress={() => onChoose('book')} />
       <Button
         variant="secondary"

@@ -65,7 +65,7 @@ class BackupStager {
 
   /** Returns the canonical form of bodyHtml, with `data:` images staged as media. */
   async prepareBody(record, bodyHtml) {
-    const {html, images, omittedImageCount} = extractDataImages(bodyHtml);
+    const {html, images, omittedImageCount} = await extractDataImages(bodyHtml);
     const derivedIds = new Map();
     for (const [index, {id, dataBase64, ...fields}] of images.entries()) {
       derivedIds.set(id, deriveId('image', record.id, record.updatedAt, index));

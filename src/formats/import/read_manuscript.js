@@ -2,32 +2,11 @@ import isEmpty from 'lodash/isEmpty';
 import pickBy from 'lodash/pickBy';
 import {decodeDataUrl, ImageCollector} from '../html/image_collector';
 import {isBlankParagraph} from '../html/paragraph';
-import {ParagraphParser} from '../html/parser/paragraph_parser';
+import {parseInChunks} from '../html/parse_in_chunks';
 import {EmptyFileError, UnsupportedContentError} from './errors';
 import {assertParagraphCount, assertUnpackedSize} from './limits';
 
-const CHUNK_LENGTH = 16384;
 const READER_PROGRESS_SHARE = 0.75;
-
-/** A chunk holds at most one img, because reading an image takes long. */
-function getNextChunk(html, startIndex) {
-  const chunk = html.slice(startIndex, startIndex + CHUNK_LENGTH);
-  const imageIndex = chunk.indexOf('<img', 1);
-  return imageIndex === -1 ? chunk : chunk.slice(0, imageIndex);
-}
-
-async function parseInChunks(html, resolveImage, reportProgress) {
-  const parser = new ParagraphParser(resolveImage);
-  let parsedLength = 0;
-  while (parsedLength < html.length) {
-    const chunk = getNextChunk(html, parsedLength);
-    parser.write(chunk);
-    parsedLength += chunk.length;
-    assertParagraphCount(parser.paragraphCount);
-    await reportProgress(parsedLength / html.length);
-  }
-  return parser.end();
-}
 
 /**
  * Reads a file of the given format (see file_formats.js). Returns the title in
@@ -56,11 +35,13 @@ export async function readManuscript(format, bytes, reportProgress) {
     assertUnpackedSize(totalImageBytes);
     return collector.addImage(image, imageBytes);
   }
-  const paragraphs = await parseInChunks(html, resolveImage, fraction =>
-    reportProgress(
+  function handleChunk(fraction, paragraphCount) {
+    assertParagraphCount(paragraphCount);
+    return reportProgress(
       READER_PROGRESS_SHARE + fraction * (1 - READER_PROGRESS_SHARE),
-    ),
-  );
+    );
+  }
+  const paragraphs = await parseInChunks(html, resolveImage, handleChunk);
   const omissions = pickBy({
     ...readerOmissions,
     images: collector.omittedImageCount,

@@ -1,25 +1,8 @@
 import sum from 'lodash/sum';
 import {getUtf8ByteLength} from '../../utils/bytes';
 import {MAX_BODY_BYTES} from '../../utils/limits';
-import {getParagraphLength, serializeBodies} from '../html/split_body';
-
-const SECTION_LENGTH = 32768;
-
-/** Cuts only before a paragraph that is outside any list, quote and code block. */
-function splitIntoSections(paragraphs) {
-  const sections = [[]];
-  let sectionLength = 0;
-  for (const paragraph of paragraphs) {
-    const {item, quote, codeBlock} = paragraph;
-    if (sectionLength >= SECTION_LENGTH && !item && !quote && !codeBlock) {
-      sections.push([]);
-      sectionLength = 0;
-    }
-    sections.at(-1).push(paragraph);
-    sectionLength += getParagraphLength(paragraph);
-  }
-  return sections;
-}
+import {serializeBodies} from '../html/split_body';
+import {splitSections} from '../html/split_sections';
 
 /** Bodies get similar sizes, which leaves room to write in each of them. */
 function joinIntoBodies(htmlList) {
@@ -42,7 +25,7 @@ function joinIntoBodies(htmlList) {
 
 /** Resolves to the canonical HTML of paragraphs, as one or more bodies. */
 export async function serializeInSections(paragraphs, reportProgress) {
-  const sections = splitIntoSections(paragraphs);
+  const sections = splitSections(paragraphs);
   const htmlList = [];
   for (const [index, section] of sections.entries()) {
     await reportProgress(index / sections.length);

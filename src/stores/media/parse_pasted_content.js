@@ -36,14 +36,14 @@ function listRepresentations({html, text, images}) {
     : [html, imagesHtml, convertTextToHtml(text)];
 }
 
-/** Returns the result of extractDataImages for the content of a PASTED event. */
-export function parsePastedContent(pastedContent) {
+/** Resolves to the result of extractDataImages for the content of a PASTED event. */
+export async function parsePastedContent(pastedContent) {
   // Each UTF-16 code unit takes at least one byte, so this refuses before parsing.
   assertBodySize(pastedContent.text.length);
 
   let omittedImageCount = 0;
   for (const rawHtml of listRepresentations(pastedContent)) {
-    const content = extractDataImages(rawHtml);
+    const content = await extractDataImages(rawHtml);
     omittedImageCount = Math.max(omittedImageCount, content.omittedImageCount);
     if (content.html !== '') {
       assertBodySize(getUtf8ByteLength(content.html));

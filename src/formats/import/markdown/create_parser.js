@@ -12,9 +12,9 @@ const FOOTNOTE_DEFINITION = /^\[\^[^\]\s]+\]:/;
 const HIDING_START_TAG =
   /<(iframe|noembed|noframes|noscript|script|style|template|title|xml)\b/gi;
 
-function startsFootnote(state, lineIndex) {
+function startsFootnote({src, bMarks, tShift, eMarks}, lineIndex) {
   return FOOTNOTE_DEFINITION.test(
-    state.getLines(lineIndex, lineIndex + 1, 0, false).trimStart(),
+    src.slice(bMarks[lineIndex] + tShift[lineIndex], eMarks[lineIndex]),
   );
 }
 
