@@ -31,6 +31,10 @@ describe('canonical HTML', () => {
       'an aligned task',
       '<ul><li data-checked="true" style="text-align:right">a</li><li>b</li></ul>',
     ],
+    [
+      'left-aligned right-to-left text',
+      '<p style="text-align:left">1 שלום</p>',
+    ],
     ['an empty parent item', '<ol><li><br /><ul><li>a</li></ul></li></ol>'],
     ['adjacent lists', '<ol><li>a</li></ol><ol><li>b</li></ol>'],
     [

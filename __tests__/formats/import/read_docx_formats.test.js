@@ -82,6 +82,11 @@ describe('direct formats', () => {
       '<p style="text-align:right">a</p>',
     ],
     [
+      'the end of a right-to-left paragraph as its left edge',
+      `<w:pPr><w:bidi/><w:jc w:val="end"/></w:pPr>${createRunXml('א')}`,
+      '<p style="text-align:left">א</p>',
+    ],
+    [
       'a link field with a fragment and a tooltip',
       `<w:fldSimple w:instr="HYPERLINK &quot;https://a.example/&quot; \\l &quot;b&quot; \\o &quot;c&quot;">${RUN_A}</w:fldSimple>`,
       '<p><a href="https://a.example/#b">a</a></p>',

@@ -4,7 +4,7 @@
  *
  * @typedef {object} Paragraph
  * @property {Run[]} runs
- * @property {?string} alignment 'center', 'right' or 'justify'
+ * @property {?string} alignment 'left', 'center', 'right' or 'justify'
  * @property {?number} headingLevel
  * @property {?object} quote
  * @property {?object} codeBlock

@@ -2,7 +2,12 @@ import sanitizeHtml from 'sanitize-html';
 
 const ALIGNMENT_ATTRIBUTE = {
   name: 'style',
-  values: ['text-align:center', 'text-align:right', 'text-align:justify'],
+  values: [
+    'text-align:left',
+    'text-align:center',
+    'text-align:right',
+    'text-align:justify',
+  ],
 };
 
 const BLOCK_TAGS = ['p', 'ul', 'ol', 'li', 'blockquote', 'pre'];

@@ -1,4 +1,5 @@
 import escape from 'lodash/escape';
+import {getTextDirection} from '../../utils/text_direction';
 import {groupAdjacent} from './group_adjacent';
 import {getParagraphText, NO_MARKS} from './paragraph';
 import {sanitizeBody} from './sanitize_body';
@@ -6,8 +7,16 @@ import {serializeAttribute, serializeRuns} from './serialize_runs';
 
 const LINE_BREAK_RUN = {marks: NO_MARKS, text: '\n'};
 
-function serializeAlignment({alignment}) {
-  return serializeAttribute('style', alignment && `text-align:${alignment}`);
+/** Left is the default of every paragraph that is not right-to-left. */
+function serializeAlignment(paragraph) {
+  const {alignment} = paragraph;
+  const isDefault =
+    !alignment ||
+    (alignment === 'left' &&
+      getTextDirection(getParagraphText(paragraph)) !== 'rtl');
+  return isDefault
+    ? ''
+    : serializeAttribute('style', `text-align:${alignment}`);
 }
 
 function serializeParagraph(paragraph) {

@@ -41,7 +41,7 @@ function getAlignment({name, attributes, style}, parent) {
     name === 'li' && parent.item ? null : parent.alignment;
   const value = style['text-align'] ?? attributes.align?.toLowerCase() ?? name;
   const alignment = value.match(ALIGNMENT)?.[1] ?? inheritedAlignment;
-  return alignment === 'left' || alignment === 'start' ? null : alignment;
+  return alignment === 'start' ? null : alignment;
 }
 
 function getHeadingLevel({name, attributes, classNames}) {

@@ -2,7 +2,11 @@ import escape from 'lodash/escape';
 import {serializeAttribute} from '../../html/serialize_runs';
 import {PAGE_SEPARATOR_HTML} from '../page_separator';
 
-const SYMMETRIC_ALIGNMENTS = new Map([
+const ALIGNMENTS = new Map([
+  ['left', 'left'],
+  ['start', 'left'],
+  ['right', 'right'],
+  ['end', 'right'],
   ['center', 'center'],
   ['both', 'justify'],
   ['distribute', 'justify'],
@@ -12,16 +16,16 @@ const SYMMETRIC_ALIGNMENTS = new Map([
   ['thaiDistribute', 'justify'],
 ]);
 
+const OPPOSITE_EDGES = {left: 'right', right: 'left'};
+
 const CHECKBOX_SYMBOL = /^[☐☑☒]$/;
 const LEADING_CHECKBOX_SYMBOL = /^((?:<[bisu]>)*)([☐☑☒])/;
 const NUMBER_PLACEHOLDER = /%(\d)/g;
 
 /** In a right-to-left paragraph, Word reads "left" as the right edge. */
 function getAlignment({alignment, isRightToLeft}) {
-  const rightEdgeValues = isRightToLeft ? ['left', 'start'] : ['right', 'end'];
-  return rightEdgeValues.includes(alignment)
-    ? 'right'
-    : SYMMETRIC_ALIGNMENTS.get(alignment) ?? null;
+  const value = ALIGNMENTS.get(alignment) ?? null;
+  return (isRightToLeft && OPPOSITE_EDGES[value]) || value;
 }
 
 /** A checkbox symbol makes a task, whether it is the list marker or starts the text. */
