@@ -1,8 +1,5 @@
-import {getUtf8ByteLength} from '../src/utils/bytes';
-import {MEGABYTE} from '../src/utils/limits';
+import {assertValueSizes} from '../src/utils/assert_value_sizes';
 
-/** Android's CursorWindow cannot read a larger row. */
-const MAX_VALUE_BYTES = 2 * MEGABYTE;
 /** SQLite before 3.32 binds at most 999 variables, two for each entry. */
 const MAX_KEYS_PER_CALL = 499;
 
@@ -12,14 +9,9 @@ function assertKeyCount(keyCount) {
   }
 }
 
-function assertValidEntry([key, value]) {
+function assertStringValue([key, value]) {
   if (typeof value !== 'string') {
     throw new TypeError(`The value of ${key} is not a string`);
-  }
-  // A UTF-16 code unit takes at most 3 bytes, so short values need no encoding.
-  const canExceedLimit = value.length * 3 > MAX_VALUE_BYTES;
-  if (canExceedLimit && getUtf8ByteLength(value) > MAX_VALUE_BYTES) {
-    throw new Error(`The value of ${key} exceeds ${MAX_VALUE_BYTES} bytes`);
   }
 }
 
@@ -35,7 +27,8 @@ export function createFakeKeyValueStore({table, writeFaults}) {
     async setMany(valuesByKey) {
       const entries = Object.entries(valuesByKey);
       assertKeyCount(entries.length);
-      entries.forEach(assertValidEntry);
+      entries.forEach(assertStringValue);
+      assertValueSizes(valuesByKey);
       writeFaults.recordAllocatingWrite();
       await table.setEntries(entries);
     },

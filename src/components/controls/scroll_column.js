@@ -4,11 +4,13 @@ import {SCREEN_PADDING} from '../../theme/tokens';
 import {useColumnStyle} from '../use_column_style';
 
 /** A screen's scrolling content column, clear of the home bar. */
-export function ScrollColumn({style, children}) {
+export function ScrollColumn({ref, style, children}) {
   const columnStyle = useColumnStyle();
   const paddingBottom = useSafeAreaInsets().bottom + SCREEN_PADDING;
   return (
-    <ScrollView contentContainerStyle={[columnStyle, {paddingBottom}, style]}>
+    <ScrollView
+      ref={ref}
+      contentContainerStyle={[columnStyle, {paddingBottom}, style]}>
       {children}
     </ScrollView>
   );

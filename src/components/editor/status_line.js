@@ -5,6 +5,10 @@ import {AppText} from '../controls/app_text';
 import {useStores} from '../store_context';
 import {useEditor} from './editor_context';
 import {TEXT_COLUMN_STYLE} from './text_column_style';
+import {useIsBodyConstrained} from './use_is_body_constrained';
+
+/** Above the keyboard, a phone in landscape has room for only a few lines. */
+const MIN_WINDOW_HEIGHT = 480;
 
 /** The counts of the selection, or else of the document, with children at the end. */
 export const StatusLine = observer(function StatusLine({children}) {
@@ -12,6 +16,12 @@ export const StatusLine = observer(function StatusLine({children}) {
   const {selectionCounts} = useStores().editorStore;
   const {document} = useEditor();
   const {wordCount, characterCount} = selectionCounts ?? document.counts;
+
+  const isConstrained = useIsBodyConstrained(MIN_WINDOW_HEIGHT);
+
+  if (isConstrained && !children) {
+    return null;
+  }
 
   return (
     <View style={[TEXT_COLUMN_STYLE, styles.line]}>

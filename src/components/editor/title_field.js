@@ -1,24 +1,20 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {EditorCommand} from '../../editor/protocol';
 import {MAX_TITLE_LENGTH} from '../../utils/limits';
 import {AppTextInput} from '../controls/app_text_input';
-import {useKeyboardVisible} from '../keyboard/use_keyboard_visible';
-import {useStores} from '../store_context';
 import {useEditor} from './editor_context';
 import {TEXT_COLUMN_STYLE} from './text_column_style';
+import {useIsBodyConstrained} from './use_is_body_constrained';
 
 /** In a shorter window, the keyboard leaves too few lines to spare one for the title. */
-const MIN_TALL_WINDOW_HEIGHT = 700;
+const MIN_WINDOW_HEIGHT = 700;
 
 export const TitleField = observer(function TitleField() {
   const {t} = useTranslation();
-  const {editorStore} = useStores();
   const {document, sendCommand} = useEditor();
-  const isKeyboardVisible = useKeyboardVisible();
-  const isShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
-  const isHidden = isShort && isKeyboardVisible && editorStore.isBodyFocused;
+  const isHidden = useIsBodyConstrained(MIN_WINDOW_HEIGHT);
 
   return (
     <AppTextInput

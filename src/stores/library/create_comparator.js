@@ -1,7 +1,6 @@
 /** Compares text by the rules of language, with "Part 2" before "Part 10". */
 export function createTextComparator(language) {
-  const collator = new Intl.Collator(language, {numeric: true});
-  return (first, second) => collator.compare(first, second);
+  return new Intl.Collator(language, {numeric: true}).compare;
 }
 
 const comparePinned = (first, second) =>
