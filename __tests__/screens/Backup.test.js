@@ -87,6 +87,15 @@ describe('Create backup', () => {
     ]);
   });
 
+  it('shows that a save is in progress', async () => {
+    const {services} = await createDismissedBackup();
+    services.documentPicker.saveFile = () => new Promise(() => {});
+
+    await pressButton('Save to files');
+
+    expect(screen.getByText('Saving backup…')).toBeVisible();
+  });
+
   it('names an unreadable file', async () => {
     const rootStore = await openWithContents({
       items: [buildNote('note')],

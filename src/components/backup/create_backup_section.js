@@ -10,6 +10,7 @@ import {JobProgress} from '../controls/job_progress';
 import {useStores} from '../store_context';
 import {BackupSection} from './backup_section';
 import {CreatedBackup} from './created_backup';
+import {DeliveryButtons} from './delivery_buttons';
 import {ErrorPanel} from './error_panel';
 import {useInlineError} from './use_inline_error';
 import {useScopeDialog} from './use_scope_dialog';
@@ -25,6 +26,7 @@ export const CreateBackupSection = observer(function CreateBackupSection({
   const chooseScope = useScopeDialog();
   const [backup, setBackup] = useState(null);
   const [deliveredBackup, setDeliveredBackup] = useState(null);
+  const [isSaving, setIsSaving] = useState(false);
 
   /** Resolves to null if scope is too large and the user declines a smaller one. */
   async function createFittingBackup(scope) {
@@ -51,7 +53,11 @@ export const CreateBackupSection = observer(function CreateBackupSection({
   }
 
   async function saveBackup(createdBackup) {
-    if (await backupStore.saveBackup(createdBackup)) {
+    setIsSaving(true);
+    const isSaved = await backupStore
+      .saveBackup(createdBackup)
+      .finally(() => setIsSaving(false));
+    if (isSaved) {
       setDeliveredBackup(createdBackup);
       services.toast.showToast(t('backup.create.saved'));
     }
@@ -79,10 +85,13 @@ export const CreateBackupSection = observer(function CreateBackupSection({
       {backup && (
         <CreatedBackup
           backup={backup}
-          isDelivered={backup === deliveredBackup}
-          onSave={() => runAction(() => saveBackup(backup))}
-          onShare={() => runAction(() => shareBackup(backup))}
-        />
+          needsDelivery={backup !== deliveredBackup && !isSaving}>
+          <DeliveryButtons
+            isSaving={isSaving}
+            onSave={() => runAction(() => saveBackup(backup))}
+            onShare={() => runAction(() => shareBackup(backup))}
+          />
+        </CreatedBackup>
       )}
       {backupStore.backupJob.isRunning ? (
         <JobProgress
@@ -92,7 +101,7 @@ export const CreateBackupSection = observer(function CreateBackupSection({
       ) : (
         <Button
           label={t('backup.create.action')}
-          disabled={backupStore.isBusy}
+          disabled={backupStore.isBusy || isSaving}
           onPress={() => runAction(createAndDeliverBackup)}
         />
       )}

@@ -1,9 +1,8 @@
 import FileCheckIcon from 'lucide-react-native/icons/file-check';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {formatFileSize} from '../../locales/format_file_size';
 import {AppText} from '../controls/app_text';
-import {Button} from '../controls/button';
 import {ErrorText} from '../controls/error_text';
 import {DetailPanel} from './detail_panel';
 
@@ -27,7 +26,7 @@ function describeOmissions(t, backup) {
     .join('\n');
 }
 
-export function CreatedBackup({backup, isDelivered, onSave, onShare}) {
+export function CreatedBackup({backup, needsDelivery, children}) {
   const {t} = useTranslation();
   return (
     <DetailPanel icon={FileCheckIcon} title={t('backup.create.ready')}>
@@ -38,28 +37,10 @@ export function CreatedBackup({backup, isDelivered, onSave, onShare}) {
         </AppText>
       </View>
       <ErrorText message={describeOmissions(t, backup)} />
-      {!isDelivered && (
+      {needsDelivery && (
         <AppText variant="label">{t('backup.create.notDelivered')}</AppText>
       )}
-      <View style={styles.actions}>
-        <Button
-          variant="secondary"
-          label={t('backup.create.save')}
-          style={styles.action}
-          onPress={onSave}
-        />
-        <Button
-          variant="secondary"
-          label={t('backup.create.share')}
-          style={styles.action}
-          onPress={onShare}
-        />
-      </View>
+      {children}
     </DetailPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-  action: {flexGrow: 1, flexShrink: 1},
-});
