@@ -27,9 +27,10 @@ const MODULE_STUBS = {
       },
     }),
   },
+  // Unlike English, German loads through import().
   RNLocalize: {
-    getCountry: () => 'US',
-    getLocales: () => [{languageTag: 'en-US'}],
+    getCountry: () => 'DE',
+    getLocales: () => [{languageTag: 'de-DE'}],
   },
 };
 

@@ -1,7 +1,7 @@
 const assert = require('node:assert/strict');
 const fs = require('node:fs');
 const {name: appName} = require('../../app.json');
-const libraryStrings = require('../../src/locales/en/library.json');
+const libraryStrings = require('../../src/locales/de/library.json');
 const {buildBundle} = require('./build_bundle');
 const {getProjectPath, runProgram} = require('./project');
 const {runBundle} = require('./run_bundle');
@@ -20,9 +20,9 @@ const DEVELOPMENT_MODULES = [
 /** Modules that must load on first use and not at startup. */
 const DEFERRED_MODULES = [
   /^src\/formats\/(backup|export|import)\//,
-  /^src\/locales\/(?!en\/)[^/]+\//,
+  /^src\/locales\/(?!(en|de)\/)[^/]+\//,
   /node_modules\/(docx|fflate|jszip|mammoth|markdown-it|mdast-util-[^/]+|valibot)\//,
-  /node_modules\/moment\/locale\//,
+  /node_modules\/moment\/locale\/(?!de\.js)/,
 ];
 
 function findMatches(modulePaths, patterns) {
@@ -71,6 +71,12 @@ async function checkReleaseBundle(platform) {
 
   const startupPaths = await launchApp(bundle);
   assert.ok(startupPaths.includes('src/screens/Library.js'));
+  for (const pattern of DEFERRED_MODULES) {
+    assert.ok(
+      findMatches(bundle.modulePaths, [pattern]).length > 0,
+      `${pattern} matches no module`,
+    );
+  }
   assert.deepEqual(findMatches(startupPaths, DEFERRED_MODULES), []);
 
   const bytecodePath = compileBundle(bundle.bundlePath);
