@@ -1,4 +1,5 @@
 import {getButton} from '../support/controls';
+import {recordReadKeys} from '../support/record_read_keys';
 import {expect, test} from '../support/test';
 
 const MAX_MOUNTED_ROW_COUNT = 60;
@@ -21,20 +22,6 @@ function distributeNotes() {
     libraryStore.liveItems.forEach((item, index) =>
       changes.put('items', {...item, folderId: `folder-${index % 500}`}),
     );
-  });
-}
-
-/** Runs in the page before the app. Lists every key read in window.readKeys. */
-function recordReadKeys() {
-  window.readKeys = [];
-  Object.defineProperty(window, 'preview', {
-    set({services: {keyValueStore}}) {
-      const {getMany} = keyValueStore;
-      keyValueStore.getMany = keys => {
-        window.readKeys.push(...keys);
-        return getMany(keys);
-      };
-    },
   });
 }
 
