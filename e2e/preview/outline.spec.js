@@ -1,5 +1,6 @@
 import times from 'lodash/times';
 import {getButton} from '../support/controls';
+import {getBody} from '../support/editor_screen';
 import {declareLargeBookTests} from '../support/large_book_tests';
 import {createBook, dragRow, listRowTitles, openBook} from '../support/outline';
 import {expect, test} from '../support/test';
@@ -57,6 +58,16 @@ test('drags a page into a collapsed chapter, which expands', async ({page}) => {
   await dragRow(page, 'a', 'Two');
 
   await expectRowTitles(page, ['One', 'b', 'Two', 'c', 'a', 'Empty']);
+});
+
+test('continues writing at the end of the page', async ({page}) => {
+  await openSmallBook(page);
+
+  await getButton(page, 'Continue writing').click();
+  await expect(getBody(page)).toBeFocused();
+  await page.keyboard.type(' and more');
+
+  await expect(getBody(page)).toHaveText('Text and more');
 });
 
 test('shows the title in the header once the list is scrolled', async ({

@@ -1,3 +1,4 @@
+import {getBody} from '../support/editor_screen';
 import {createBook} from '../support/outline';
 import {expect, test} from '../support/test';
 
@@ -10,7 +11,7 @@ test('opens a search result at the match', async ({page}) => {
   await page.getByTestId('search-result').click();
 
   await expect(
-    page.frameLocator('iframe').getByText('Then Natásha danced.'),
+    getBody(page).getByText('Then Natásha danced.'),
   ).toBeInViewport();
   await expect(page.getByText('1 of 1')).toBeVisible();
 });

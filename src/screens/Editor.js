@@ -21,7 +21,7 @@ import {useStores} from '../components/store_context';
 /**
  * Edits the note or page of route.params.documentId. With params.draft,
  * {folderId}, the note does not exist yet. With params.searchQuery, the screen
- * opens at the first match.
+ * opens at the first match, and with params.focusPosition, with the caret there.
  */
 export const EditorScreen = observer(function EditorScreen({route}) {
   const {t} = useTranslation();
@@ -58,7 +58,10 @@ export const EditorScreen = observer(function EditorScreen({route}) {
       <KeyboardLayout hasHeader={!isFocusMode}>
         <SaveErrorBanner />
         {!isFocusMode && <TitleField />}
-        <DocumentBody editorRef={editorRef} />
+        <DocumentBody
+          editorRef={editorRef}
+          initialFocusPosition={route.params.focusPosition}
+        />
         {!isFocusMode && <AttachmentList />}
         <StatusLine>
           {isFocusMode && (

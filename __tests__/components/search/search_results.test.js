@@ -97,6 +97,21 @@ it('drops a result whose match was edited away', async () => {
   expect(await screen.findByText('No results')).toBeOnTheScreen();
 });
 
+it('ignores a layout event of a result that is no longer listed', async () => {
+  await renderLibrary();
+  await typeText('Search', 'natasha');
+  let cell = await screen.findByTestId('search-result');
+  while (!cell.props.onLayout) {
+    cell = cell.parent;
+  }
+  const {onLayout} = cell.props;
+  const event = {nativeEvent: {layout: {width: 100, height: 100}}};
+
+  await typeText('Search', 'natashas');
+
+  expect(() => onLayout(event)).not.toThrow();
+});
+
 it('names a note whose text could not be searched', async () => {
   const {services, note} = await renderLibrary();
   await services.keyValueStore.removeMany([`bodies/${note.bodyId}`]);

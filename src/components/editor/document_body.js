@@ -1,6 +1,6 @@
 import FileAlertIcon from 'lucide-react-native/icons/file-exclamation-point';
 import {observer} from 'mobx-react';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {EditorCommand} from '../../editor/protocol';
@@ -22,12 +22,16 @@ const MIN_SPINNER_WORD_COUNT = 10000;
  * The body of the open document. One WebView serves every page of a book, so it
  * stays mounted, and is covered whenever it shows anything but the latest text.
  */
-export const DocumentBody = observer(function DocumentBody({editorRef}) {
+export const DocumentBody = observer(function DocumentBody({
+  editorRef,
+  initialFocusPosition,
+}) {
   const {t} = useTranslation();
   const {editorStore} = useStores();
   const {document, sendCommand} = useEditor();
   const styles = useStyles(createStyles);
   const [readyCount, setReadyCount] = useState(0);
+  const focusPositionRef = useRef(initialFocusPosition);
   const handleEvent = useEventHandler({
     onReady: () => setReadyCount(count => count + 1),
   });
@@ -55,8 +59,10 @@ export const DocumentBody = observer(function DocumentBody({editorRef}) {
       blocks,
     });
     editorStore.resetViewState();
-    if (document.isPage && blocks.length === 0) {
-      sendCommand({type: EditorCommand.FOCUS});
+    const position = focusPositionRef.current;
+    if (position || (document.isPage && blocks.length === 0)) {
+      sendCommand({type: EditorCommand.FOCUS, position});
+      focusPositionRef.current = undefined;
     }
   }, [document, editorStore, loadCount, readyCount, sendCommand, status]);
 

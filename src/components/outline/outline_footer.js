@@ -35,7 +35,4 @@ export function OutlineFooter() {
   );
 }
 
-const styles = StyleSheet.create({
-  // The button scrolls clear of the undo bar.
-  footer: {paddingBottom: 80, paddingTop: 12},
-});
+const styles = StyleSheet.create({footer: {paddingTop: 12}});

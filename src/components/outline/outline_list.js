@@ -1,7 +1,6 @@
-import {FlashList} from '@shopify/flash-list';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ScreenList} from '../controls/screen_list';
 import {DragPreview} from './drag_preview';
 import {OutlineFooter} from './outline_footer';
 import {OutlineRow} from './outline_row';
@@ -10,8 +9,8 @@ import {useHandleHitSlop} from './use_handle_hit_slop';
 import {useRowDrag} from './use_row_drag';
 import {useUndoableDrop} from './use_undoable_drop';
 
-/** Otherwise the list scrolls after the first visible row when that row is moved. */
-const SCROLL_ANCHORING = {disabled: true};
+/** The footer scrolls clear of the undo bar. */
+const BOTTOM_PADDING = 80;
 
 export function OutlineList({
   listRef,
@@ -21,7 +20,6 @@ export function OutlineList({
   onLoad,
   onScroll,
 }) {
-  const insets = useSafeAreaInsets();
   const {dropRow, lastDrop, undoDrop} = useUndoableDrop();
   const {hitSlop, handleLayout} = useHandleHitSlop();
   const {gesture, draggedRow, dropTarget, pointerY} = useRowDrag({
@@ -47,17 +45,14 @@ export function OutlineList({
           collapsable={false}
           style={styles.container}
           onLayout={handleLayout}>
-          <FlashList
+          <ScreenList
             ref={listRef}
             testID="outline-list"
             data={rows}
             getItemType={row => row.type}
             keyExtractor={row => row.key}
             renderItem={renderRow}
-            maintainVisibleContentPosition={SCROLL_ANCHORING}
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{paddingBottom: insets.bottom}}
+            bottomPadding={BOTTOM_PADDING}
             ListHeaderComponent={header}
             ListFooterComponent={OutlineFooter}
             onLoad={onLoad}

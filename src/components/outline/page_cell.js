@@ -16,11 +16,13 @@ export const PageCell = memo(function PageCell({row}) {
 
   const page = row.record;
   const title = getDisplayTitle(t, page);
-  const details = [
-    t('common.counts.word', {count: page.wordCount}),
+  const wordCountText = t('common.counts.word', {count: page.wordCount});
+  const spokenParts = [
+    title,
+    t('common.kinds.page'),
+    wordCountText,
     page.previewText,
   ].filter(Boolean);
-  const spokenParts = [title, t('common.kinds.page'), ...details];
 
   return (
     <>
@@ -34,9 +36,19 @@ export const PageCell = memo(function PageCell({row}) {
         <Icon icon={ICONS_BY_KIND.page} color="secondaryText" size={16} />
         <View style={styles.fill}>
           <AppText numberOfLines={2}>{title}</AppText>
-          <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-            {details.join(' · ')}
-          </AppText>
+          <View style={styles.details}>
+            <AppText variant="caption" color="secondaryText">
+              {page.previewText ? `${wordCountText} ·` : wordCountText}
+            </AppText>
+            {/* Its own element, because its direction can differ from the interface's. */}
+            <AppText
+              variant="caption"
+              color="secondaryText"
+              numberOfLines={1}
+              style={styles.fill}>
+              {page.previewText}
+            </AppText>
+          </View>
         </View>
       </MenuTouchable>
       <DragHandle title={title} stepActions={stepActions} />
@@ -46,6 +58,7 @@ export const PageCell = memo(function PageCell({row}) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  details: {flexDirection: 'row', gap: 4},
   content: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -1,25 +1,19 @@
-import {FlashList} from '@shopify/flash-list';
 import SearchXIcon from 'lucide-react-native/icons/search-x';
 import {observer} from 'mobx-react';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {SCREEN_PADDING} from '../../theme/tokens';
 import {EmptyState} from '../controls/empty_state';
+import {ScreenList} from '../controls/screen_list';
 import {useStores} from '../store_context';
 import {useFocusedValue} from '../use_focused_value';
 import {SearchResultCell} from './search_result_cell';
 import {SearchStatus} from './search_status';
-
-/** Otherwise a better result that indexing finds is inserted above the viewport. */
-const SCROLL_ANCHORING = {disabled: true};
 
 const renderResult = ({item}) => <SearchResultCell entry={item} />;
 
 export const SearchResults = observer(function SearchResults() {
   const {t} = useTranslation();
   const {searchStore} = useStores();
-  const insets = useSafeAreaInsets();
   const listRef = useRef(null);
   const {query, indexProgress} = searchStore;
   const {entries, results, unreadableRecords} = useFocusedValue(() => ({
@@ -46,15 +40,11 @@ export const SearchResults = observer(function SearchResults() {
   );
 
   return (
-    <FlashList
+    <ScreenList
       ref={listRef}
       data={results}
       keyExtractor={entry => entry.record.id}
       renderItem={renderResult}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{paddingBottom: insets.bottom + SCREEN_PADDING}}
       ListHeaderComponent={
         <SearchStatus
           resultCount={results.length}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../controls/app_text';
 import {ErrorText} from '../controls/error_text';
+import {LiveText} from '../controls/live_text';
 import {ProgressBar} from '../controls/progress_bar';
 import {getDisplayTitle} from '../record_display';
 import {useColumnStyle} from '../use_column_style';
@@ -34,9 +34,9 @@ export function SearchStatus({resultCount, indexProgress, unreadableRecords}) {
 
   return (
     <View style={[columnStyle, styles.status]}>
-      <AppText aria-live="polite" variant="label" color="secondaryText">
+      <LiveText variant="label" color="secondaryText">
         {statusParts.join(' · ')}
-      </AppText>
+      </LiveText>
       {showsProgress && (
         <ProgressBar label={t('search.indexing')} progress={indexProgress} />
       )}
