@@ -180,6 +180,14 @@ it('sends changed settings without reloading the body', async () => {
   ).toHaveLength(1);
 });
 
+it("scales the body's font size by the system's text size", async () => {
+  await renderEditor({window: {...TABLET_WINDOW, fontScale: 2}});
+
+  const {fontSize} = await findCommand(EditorCommand.SET_APPEARANCE);
+
+  expect(fontSize).toBe(36);
+});
+
 it('sends a newly selected font', async () => {
   const {fontStore} = (await renderEditor()).rootStore;
 

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ScreenList} from '../components/controls/screen_list';
 import {SearchField} from '../components/controls/search_field';
 import {FontCategoryFilter} from '../components/settings/font_category_filter';
@@ -21,6 +21,7 @@ const renderFont = ({item}) => <FontCell metadata={item} />;
 export const FontPickerScreen = observer(function FontPickerScreen() {
   const {t} = useTranslation();
   const {fontStore, settingsStore} = useStores();
+  const {fontScale} = useWindowDimensions();
   const {fontSize, lineHeight} = settingsStore;
   const columnStyle = useColumnStyle();
   const listRef = useRef(null);
@@ -43,7 +44,7 @@ export const FontPickerScreen = observer(function FontPickerScreen() {
       <View style={[columnStyle, styles.header]}>
         <WritingSample
           text={t('settings.sample.line')}
-          height={fontSize * lineHeight + SAMPLE_PADDING}
+          height={fontScale * fontSize * lineHeight + SAMPLE_PADDING}
         />
         <SearchField
           label={t('settings.fonts.search')}

@@ -1,4 +1,5 @@
 import {useEffect} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {EditorCommand} from '../../editor/protocol';
 import {useTheme} from '../../theme/theme_context';
 import {useStores} from '../store_context';
@@ -15,7 +16,8 @@ export function useEditorAppearance({
 }) {
   const {fontStore, settingsStore} = useStores();
   const {colors, colorScheme, direction} = useTheme();
-  const {fontSize, lineHeight, showLines} = settingsStore;
+  const {lineHeight, showLines} = settingsStore;
+  const fontSize = settingsStore.fontSize * useWindowDimensions().fontScale;
   const {activeFontKey} = fontStore;
 
   useEffect(() => {
