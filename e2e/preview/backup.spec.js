@@ -5,6 +5,7 @@ import {
   openSidebarLink,
   selectMenuAction,
 } from '../support/controls';
+import {chooseFile, getBody, openNewNote} from '../support/editor_screen';
 import {expect, test} from '../support/test';
 
 const COLLECTION_NAMES = ['folders', 'items', 'chapters', 'pages', 'media'];
@@ -18,20 +19,8 @@ function createNoisePng(seed) {
   return PNG.sync.write(png);
 }
 
-function getBody(page) {
-  return page.locator('iframe').contentFrame().locator('#content');
-}
-
-async function chooseFile(page, buttonName, file) {
-  const fileChooserPromise = page.waitForEvent('filechooser');
-  await getButton(page, buttonName).click();
-  await (await fileChooserPromise).setFiles(file);
-}
-
 async function writeNote(page, title, imageBuffer) {
-  await selectMenuAction(page, 'Create', 'New note');
-  await page.getByRole('textbox', {name: 'Title'}).fill(title);
-  await getBody(page).click();
+  await openNewNote(page, title);
   await page.keyboard.insertText(`${title} 你好`);
   if (imageBuffer) {
     const name = `${title}.png`;
@@ -131,4 +120,15 @@ test('rejects another JSON file and leaves the library unchanged', async ({
   );
   await launchApp(page);
   expect(await readLibrary(page)).toEqual(expectedLibrary);
+});
+
+test('scrolls the result of a restore into a short window', async ({page}) => {
+  await launchApp(page);
+  await openSidebarLink(page, 'Backup');
+  await page.setViewportSize({width: 568, height: 320});
+  await chooseFile(page, 'Restore', '__tests__/fixtures/version_1/backup.json');
+
+  await getButton(page, 'Merge').click();
+
+  await expect(page.getByText('Restore complete')).toBeInViewport();
 });

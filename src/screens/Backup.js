@@ -1,5 +1,6 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {observer} from 'mobx-react';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {CreateBackupSection} from '../components/backup/create_backup_section';
@@ -13,6 +14,7 @@ export const BackupScreen = observer(function BackupScreen({navigation}) {
   const {t, i18n} = useTranslation();
   const {backupStore, settingsStore} = useStores();
   const confirmAction = useConfirmation();
+  const scrollRef = useRef(null);
   const {lastBackupAt} = settingsStore;
 
   // Replace all would delete whatever the user wrote elsewhere while it ran.
@@ -36,7 +38,7 @@ export const BackupScreen = observer(function BackupScreen({navigation}) {
         });
 
   return (
-    <ScrollColumn style={styles.content}>
+    <ScrollColumn ref={scrollRef} style={styles.content}>
       {!backupStore.pickedBackup && (
         <CreateBackupSection
           title={t('backup.create.title')}
@@ -44,7 +46,12 @@ export const BackupScreen = observer(function BackupScreen({navigation}) {
           status={status}
         />
       )}
-      <RestoreSection description={t('backup.restore.description')} />
+      <RestoreSection
+        description={t('backup.restore.description')}
+        onOutcomeLayout={() =>
+          scrollRef.current?.scrollToEnd({animated: false})
+        }
+      />
     </ScrollColumn>
   );
 });

@@ -1,13 +1,11 @@
 import noop from 'lodash/noop';
 import {getEnv, getRoot, types} from 'mobx-state-tree';
 import moment from 'moment';
-import {BACKUP_MIME} from '../formats/backup/backup_format';
+import {BACKUP_MIME, MAX_BACKUP_BYTES} from '../formats/backup/backup_format';
 import {listSmallerScopes} from '../formats/backup/backup_scope';
-import {
-  assertFreeSpace,
-  assertPickedFileSize,
-} from '../formats/backup/size_checks';
+import {assertFreeSpace} from '../formats/backup/size_checks';
 import {createSharedFilePath} from '../storage/temporary_files';
+import {assertFileSize} from '../utils/assert_file_size';
 import {Job} from './models/Job';
 
 /** Creates backups and restores them; see docs/backup-format.md. */
@@ -53,10 +51,10 @@ export const BackupStore = types
     async function inspectPickedFile(pickedFile, reportProgress) {
       const {inspectBackup} = await import('../formats/backup/inspect_backup');
       // A file provider may not report the size, so the copy is checked too.
-      assertPickedFileSize(pickedFile.sizeBytes ?? 0);
+      assertFileSize(pickedFile.sizeBytes, MAX_BACKUP_BYTES);
       const path = await documentPicker.copyToTemporaryFile(pickedFile);
       return removeFileOnFailure(path, async () => {
-        assertPickedFileSize(await fileSystem.getFileSize(path));
+        assertFileSize(await fileSystem.getFileSize(path), MAX_BACKUP_BYTES);
         const summary = await inspectBackup({fileSystem, path, reportProgress});
         await reportProgress(1);
         return {...summary, path, fileName: pickedFile.fileName};

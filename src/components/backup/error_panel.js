@@ -13,7 +13,7 @@ function getCauseMessage(t, {details = {}}) {
     : null;
 }
 
-export function ErrorPanel({error}) {
+export function ErrorPanel({error, onLayout}) {
   const {t} = useTranslation();
   const causeMessage = getCauseMessage(t, error);
   return (
@@ -22,7 +22,8 @@ export function ErrorPanel({error}) {
       role="alert"
       icon={CircleAlertIcon}
       color="danger"
-      title={getErrorMessage(t, error)}>
+      title={getErrorMessage(t, error)}
+      onLayout={onLayout}>
       {causeMessage && <AppText variant="detail">{causeMessage}</AppText>}
     </DetailPanel>
   );

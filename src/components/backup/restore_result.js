@@ -6,10 +6,13 @@ import {DetailPanel} from './detail_panel';
 
 const REQUIRED_COUNT_NAMES = ['added', 'updated', 'repaired'];
 
-export function RestoreResult({counts}) {
+export function RestoreResult({counts, onLayout}) {
   const {t} = useTranslation();
   return (
-    <DetailPanel icon={CircleCheckIcon} title={t('backup.restore.complete')}>
+    <DetailPanel
+      icon={CircleCheckIcon}
+      title={t('backup.restore.complete')}
+      onLayout={onLayout}>
       <CountList counts={counts} requiredNames={REQUIRED_COUNT_NAMES} />
       {counts.repaired > 0 && (
         <AppText variant="detail" color="secondaryText">

@@ -15,9 +15,11 @@ import {RestoreChoices} from './restore_choices';
 import {RestoreResult} from './restore_result';
 import {useInlineError} from './use_inline_error';
 
+/** onOutcomeLayout is called when a result or a rejected file's error is laid out. */
 export const RestoreSection = observer(function RestoreSection({
   description,
   canMerge = true,
+  onOutcomeLayout,
   onRestored,
 }) {
   const {t, i18n} = useTranslation();
@@ -89,8 +91,13 @@ export const RestoreSection = observer(function RestoreSection({
           {description}
         </AppText>
       )}
-      {counts && <RestoreResult counts={counts} />}
-      {error && <ErrorPanel error={error} />}
+      {counts && <RestoreResult counts={counts} onLayout={onOutcomeLayout} />}
+      {error && (
+        <ErrorPanel
+          error={error}
+          onLayout={pickedBackup ? undefined : onOutcomeLayout}
+        />
+      )}
       {renderControls()}
     </BackupSection>
   );

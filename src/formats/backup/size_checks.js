@@ -1,26 +1,14 @@
-import {FileTooLargeError, StorageFullError} from '../../utils/errors';
+import {StorageFullError} from '../../utils/errors';
 import {MEGABYTE} from '../../utils/limits';
 import {BackupTooLargeError} from './backup_errors';
 import {MAX_BACKUP_BYTES} from './backup_format';
-
-const LIMIT_DETAILS = {limitMegabytes: MAX_BACKUP_BYTES / MEGABYTE};
 
 /** Throws BackupTooLargeError if a new backup of sizeBytes could not be restored. */
 export function assertBackupSize(sizeBytes) {
   if (sizeBytes > MAX_BACKUP_BYTES) {
     throw new BackupTooLargeError(
       `backup size ${sizeBytes} exceeds ${MAX_BACKUP_BYTES}`,
-      {details: LIMIT_DETAILS},
-    );
-  }
-}
-
-/** Throws FileTooLargeError if a picked file of sizeBytes cannot be read to its end. */
-export function assertPickedFileSize(sizeBytes) {
-  if (sizeBytes > MAX_BACKUP_BYTES) {
-    throw new FileTooLargeError(
-      `file size ${sizeBytes} exceeds ${MAX_BACKUP_BYTES}`,
-      {details: LIMIT_DETAILS},
+      {details: {limitMegabytes: MAX_BACKUP_BYTES / MEGABYTE}},
     );
   }
 }
