@@ -33,7 +33,7 @@ describe.each(EXPORT_FORMATS)('%s', format => {
       documentArbitrary,
       async ({html, text}) => {
         const file = await exportInput(
-          {title: 'Note', html},
+          {html, files: {1: IMAGE_FILES.png}},
           format,
           rootStore,
         );

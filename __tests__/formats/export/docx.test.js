@@ -143,6 +143,7 @@ it.each([
   ['justify', 'a', 'both'],
   ['right', 'a', 'right'],
   ['right', 'א', 'left'],
+  ['left', 'א', 'right'],
 ])('writes the alignment %s of %s as %s', async (alignment, text, expected) => {
   const xml = await exportBody(
     `<p style="text-align:${alignment}">${text}</p>`,

@@ -99,6 +99,18 @@ it('gives a paragraph without letters the direction of the one above', async () 
   ]);
 });
 
+it.each(['left', 'center', 'right', 'justify'])(
+  'keeps the alignment %s of right-to-left text',
+  async alignment => {
+    const html = await exportHtml({
+      html: `<p style="text-align:${alignment}">שלום</p>`,
+    });
+
+    expect(listAttributes(html, 'p')).toMatchObject([{class: alignment}]);
+    expect(html).toContain(`.${alignment} { text-align: ${alignment}; }`);
+  },
+);
+
 it('keeps the running title inside its CSS string', async () => {
   const html = await exportHtml({title: '"}</style>', chapters: []});
 

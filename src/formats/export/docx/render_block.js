@@ -10,8 +10,17 @@ const STYLE_IDS_BY_ROLE = {
 };
 
 /** In a right-to-left paragraph, Word reads "left" as the right edge. */
-const LTR_JUSTIFICATIONS = {center: 'center', right: 'right', justify: 'both'};
-const RTL_JUSTIFICATIONS = {...LTR_JUSTIFICATIONS, right: 'left'};
+const LTR_JUSTIFICATIONS = {
+  left: 'left',
+  center: 'center',
+  right: 'right',
+  justify: 'both',
+};
+const RTL_JUSTIFICATIONS = {
+  ...LTR_JUSTIFICATIONS,
+  left: 'right',
+  right: 'left',
+};
 
 const CHECKBOX_FONT = 'MS Gothic';
 

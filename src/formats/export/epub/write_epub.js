@@ -31,6 +31,11 @@ const CONTAINER_XML = `<?xml version="1.0" encoding="UTF-8"?>
 </container>
 `;
 
+const EPUB_RULES = `img { max-height: 95vh; object-fit: contain; }
+nav li { list-style-type: none; white-space: normal; }
+nav li li { margin: 0 1.5em; }
+`;
+
 /**
  * The font size is relative to the default, and the system font is left
  * unnamed, so that a reading app's own text settings still apply.
@@ -40,8 +45,8 @@ function createEpubStylesheet(context) {
   const sizePercent = Math.round((fontSize / DEFAULT_SETTINGS.fontSize) * 100);
   const rules = [
     createStylesheet(context),
+    EPUB_RULES,
     `body { font-size: ${sizePercent}%; }\n`,
-    'img { max-height: 95vh; object-fit: contain; }\n',
   ];
   if (font) {
     rules.push(

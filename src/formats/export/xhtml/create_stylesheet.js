@@ -60,6 +60,7 @@ pre code { background: none; }
 sub, sup { line-height: 0; }
 img { height: auto; max-width: 100%; }
 .indented { text-indent: 2em; }
+.left { text-align: left; }
 .center { text-align: center; }
 .right { text-align: right; }
 .justify { text-align: justify; }

@@ -59,7 +59,7 @@ export function encodeLocalHeader(entry) {
   );
 }
 
-export function encodeDirectoryHeader(entry) {
+function encodeDirectoryHeader(entry) {
   return encodeRecord(
     [
       [4, 0x02014b50], // Signature
@@ -75,8 +75,7 @@ export function encodeDirectoryHeader(entry) {
   );
 }
 
-/** offset and sizeBytes are those of the central directory. */
-export function encodeDirectoryEnd({entryCount, offset, sizeBytes}) {
+function encodeDirectoryEnd({entryCount, offset, sizeBytes}) {
   return encodeRecord([
     [4, 0x06054b50], // Signature
     [2, 0], // Disk number
@@ -87,4 +86,17 @@ export function encodeDirectoryEnd({entryCount, offset, sizeBytes}) {
     [4, offset],
     [2, 0], // Comment length
   ]);
+}
+
+/** Returns the central directory that starts at offset, with its end record. */
+export function encodeDirectory(entries, offset) {
+  const headerBytes = entries.flatMap(entry => [
+    ...encodeDirectoryHeader(entry),
+  ]);
+  const endBytes = encodeDirectoryEnd({
+    entryCount: entries.length,
+    offset,
+    sizeBytes: headerBytes.length,
+  });
+  return new Uint8Array([...headerBytes, ...endBytes]);
 }

@@ -3,11 +3,7 @@ import {FileTooLargeError} from '../../../utils/errors';
 import {MEGABYTE} from '../../../utils/limits';
 import {createChunkWriter} from '../chunk_writer';
 import {updateCrc32} from './crc32';
-import {
-  encodeDirectoryEnd,
-  encodeDirectoryHeader,
-  encodeLocalHeader,
-} from './zip_records';
+import {encodeDirectory, encodeLocalHeader} from './zip_records';
 
 /** The limits of a ZIP archive without the ZIP64 extension. */
 const MAX_ENTRY_COUNT = 0xfffe;
@@ -54,11 +50,6 @@ export function createZipWriter(output, {reportProgress}) {
   const entries = [];
   let offset = 0;
 
-  async function writeRecord(bytes) {
-    await output.writeBytes(bytes);
-    offset += bytes.length;
-  }
-
   /** writeContent receives the entry's chunk writer. */
   async function addEntry(name, writeContent) {
     const {chunks, crc, sizeBytes} = await collectContent(
@@ -67,11 +58,12 @@ export function createZipWriter(output, {reportProgress}) {
     );
     const nameBytes = encodeUtf8(name);
     const entry = {nameBytes, modifiedDate, crc, sizeBytes, offset};
-    await writeRecord(encodeLocalHeader(entry));
+    const headerBytes = encodeLocalHeader(entry);
+    await output.writeBytes(headerBytes);
     for (const chunk of chunks) {
       await output.writeBase64(chunk);
     }
-    offset += sizeBytes;
+    offset += headerBytes.length + sizeBytes;
     entries.push(entry);
     assertWithinLimits(entries.length, offset);
   }
@@ -80,19 +72,8 @@ export function createZipWriter(output, {reportProgress}) {
     return addEntry(name, entryWriter => entryWriter.writeText(text));
   }
 
-  async function closeArchive() {
-    const directoryOffset = offset;
-    for (const entry of entries) {
-      await writeRecord(encodeDirectoryHeader(entry));
-    }
-    await writeRecord(
-      encodeDirectoryEnd({
-        entryCount: entries.length,
-        offset: directoryOffset,
-        sizeBytes: offset - directoryOffset,
-      }),
-    );
-  }
+  const closeArchive = () =>
+    output.writeBytes(encodeDirectory(entries, offset));
 
   return {addEntry, addTextEntry, closeArchive};
 }
