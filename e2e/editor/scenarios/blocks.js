@@ -83,6 +83,12 @@ export const BLOCK_SCENARIOS = [
     expectedSelectedText: 'onetwo',
   },
   {
+    name: 'a line break becomes a line of code that Enter can leave',
+    html: '<p>one<br /><br /></p>',
+    steps: [CODE, typeText('\ntwo')],
+    expectedHtml: '<pre><code>one</code></pre><p>two</p>',
+  },
+  {
     name: 'code turns off',
     html: '<pre><code>one\ntwo</code></pre>',
     steps: [SELECT_ALL, CODE],

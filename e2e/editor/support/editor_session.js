@@ -138,9 +138,12 @@ export class EditorSession {
 
   /** Runs steps made by the functions of steps.js. */
   async runSteps(...steps) {
-    for (const {keys, command, checkboxSelector, tapSelector} of steps) {
+    for (const step of steps) {
+      const {keys, sendInput, command, checkboxSelector, tapSelector} = step;
       if (keys) {
         await this.driver.pressKeys(keys);
+      } else if (sendInput) {
+        await sendInput();
       } else if (checkboxSelector) {
         await this.tapCheckbox(checkboxSelector);
       } else if (tapSelector) {

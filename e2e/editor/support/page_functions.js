@@ -67,6 +67,18 @@ export function describeParagraphs() {
   );
 }
 
+/** Returns the body's text with a newline for each break and U+FFFC for each image. */
+export function getDisplayedText() {
+  const readText = node =>
+    ({BR: '\n', IMG: '\ufffc'}[node.nodeName] ??
+    node.nodeValue ??
+    Array.from(node.childNodes, readText).join(''));
+  return Array.from(
+    document.querySelectorAll('#content :is(p, li, pre)'),
+    element => readText(element).replace(/\n$/, ''),
+  ).join('\n');
+}
+
 export function getElementRect(selector) {
   const {x, y, width, height} = document
     .querySelector(selector)

@@ -7,7 +7,8 @@ import {
   INLINE_FORMATS,
 } from '../../../src/editor/protocol';
 import {normalizeHtml} from '../../../src/formats/html/normalize_html';
-import {describeParagraphs} from './page_functions';
+import {describeParagraphs, getDisplayedText} from './page_functions';
+import {createNumberedLines} from './sample_bodies';
 import {
   findText,
   INDENT,
@@ -35,6 +36,8 @@ const BODIES = [
   '<ul><li>a b<ol><li>c<ul><li data-checked="true">d</li></ul></li><li><br /></li></ol></li></ul><ul><li data-checked="false">e</li></ul><p>f</p>',
   '<blockquote><p>a <a href="https://a.example/">link</a></p><ol><li>b</li></ol></blockquote><blockquote><pre><code>c</code></pre></blockquote><pre><code>d\n\n  e</code></pre>',
   '<p>مرحبا <u>بك</u></p><p>a<img src="media:a" width="60" height="40" /><code>b</code> 😀<sub>2</sub></p>',
+  // The last two lines are in a second section.
+  createNumberedLines(28),
 ];
 
 const MOVEMENT_KEYS = [
@@ -90,16 +93,32 @@ const OTHER_STEPS = [
   replaceAllMatches('ee'),
 ];
 
-const stepArbitrary = fc.oneof(
-  {weight: 3, arbitrary: fc.constantFrom(...TYPING_STEPS)},
-  {weight: 3, arbitrary: fc.constantFrom(...MOVEMENT_STEPS)},
-  {weight: 3, arbitrary: fc.constantFrom(...FORMAT_STEPS)},
-  {weight: 1, arbitrary: fc.constantFrom(...OTHER_STEPS)},
-);
+/** Returns steps that type as an Android keyboard does, through imeTest's `ime`. */
+export function createImeSteps(ime) {
+  return [
+    ...['a', 'an', 'た', ''].map(text => ({
+      sendInput: () => ime.composeText(text),
+    })),
+    ...['and', ' ', 'x\ny'].map(text => ({
+      sendInput: () => ime.commitText(text),
+    })),
+    pressKey('Enter'),
+    pressKey('Backspace'),
+  ];
+}
 
-async function getDisplayedText(editor) {
-  const paragraphs = await editor.driver.evaluate(describeParagraphs);
-  return paragraphs.map(({text}) => text).join('\n');
+function generateSteps(seed, typingSteps) {
+  const stepArbitrary = fc.oneof(
+    {weight: 3, arbitrary: fc.constantFrom(...typingSteps)},
+    {weight: 3, arbitrary: fc.constantFrom(...MOVEMENT_STEPS)},
+    {weight: 3, arbitrary: fc.constantFrom(...FORMAT_STEPS)},
+    {weight: 1, arbitrary: fc.constantFrom(...OTHER_STEPS)},
+  );
+  return fc.sample(stepArbitrary, {
+    seed,
+    numRuns: ACTION_COUNT,
+    unbiased: true,
+  });
 }
 
 async function runStep(editor, step) {
@@ -107,22 +126,23 @@ async function runStep(editor, step) {
     await editor.runSteps(step);
     return;
   }
-  const expectedText = await getDisplayedText(editor);
+  const expectedText = await editor.driver.evaluate(getDisplayedText);
   await editor.runSteps(step);
-  expect(await getDisplayedText(editor), 'formatting keeps the text').toBe(
-    expectedText,
-  );
+  expect(
+    await editor.driver.evaluate(getDisplayedText),
+    'formatting keeps the text',
+  ).toBe(expectedText);
 }
 
 /** Runs the sequence of actions that seed selects, and checks the invariants. */
-export async function checkRandomEditing(editor, seed) {
+export async function checkRandomEditing(
+  editor,
+  seed,
+  typingSteps = TYPING_STEPS,
+) {
   const initialHtml = BODIES[seed % BODIES.length];
   await editor.editBody(initialHtml);
-  for (const step of fc.sample(stepArbitrary, {
-    seed,
-    numRuns: ACTION_COUNT,
-    unbiased: true,
-  })) {
+  for (const step of generateSteps(seed, typingSteps)) {
     await runStep(editor, step);
   }
   // A final edit empties the redo stack.

@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import {EditorEvent} from '../protocol';
 import {forgetPostedEvents, postEvent} from './bridge';
+import {repairCodeLines} from './model/code_lines';
 import {repairListDepths} from './model/list_depth';
 import {PostedBody} from './model/posted_body';
 import {createCaret} from './model/selection';
@@ -113,7 +114,10 @@ export function applyEdit(proposedEdit, typingKind = null) {
   if (!proposedEdit) {
     return;
   }
-  const edit = repairListDepths(state.paragraphs, proposedEdit);
+  const edit = repairListDepths(
+    state.paragraphs,
+    repairCodeLines(proposedEdit),
+  );
   if (isEmptyEdit(edit)) {
     setSelection(edit.selection);
   } else if (recordEdit(edit, typingKind)) {

@@ -76,17 +76,16 @@ section {
 }
 
 /*
- * Skipping off-screen sections makes a keystroke's cost independent of the
- * body's length. In WebKit it is slower and breaks Select All. The outer
- * sections stay laid out, so that the caret can jump to either end.
+ * In WebKit, skipping off-screen sections is slower and breaks Select All. The
+ * outer sections stay laid out, so that the caret can jump to either end.
  */
 [data-engine='blink'] section:not(:first-child, :last-child, [data-laid-out]) {
   content-visibility: auto;
 }
 
 [data-engine='blink'] section {
-  contain-intrinsic-size: 1px 2000px;
-  contain-intrinsic-size: auto 1px auto 2000px;
+  contain-intrinsic-size: 1px calc(40 * var(--line));
+  contain-intrinsic-size: auto 1px auto calc(40 * var(--line));
 }
 
 /* Paragraphs */

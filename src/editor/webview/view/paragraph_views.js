@@ -1,12 +1,9 @@
-import chunk from 'lodash/chunk';
 import {replaceRange} from '../model/splice';
 import {decorateViews} from './decorate_views';
 import {content} from './elements';
 import {alignImagesToLines} from './images';
 import {renderParagraph} from './render_paragraph';
-
-/** Paragraphs per section, the unit that is skipped while it is off screen. */
-const SECTION_SIZE = 16;
+import {createSections, insertElementsAfter, removeElement} from './sections';
 
 let views = [];
 const viewsByTextElement = new WeakMap();
@@ -28,33 +25,6 @@ function createView(paragraph) {
   const view = renderParagraph(paragraph);
   viewsByTextElement.set(view.textElement, view);
   return view;
-}
-
-function createSections(elements) {
-  const sections = document.createDocumentFragment();
-  for (const children of chunk(elements, SECTION_SIZE)) {
-    sections.appendChild(document.createElement('section')).append(...children);
-  }
-  return sections;
-}
-
-function insertElementsAfter(previousElement, elements) {
-  const section = previousElement.parentNode;
-  const {nextSibling} = previousElement;
-  elements.forEach(element => section.insertBefore(element, nextSibling));
-  if (section.childElementCount >= 2 * SECTION_SIZE) {
-    section.after(
-      createSections(Array.from(section.children).slice(SECTION_SIZE)),
-    );
-  }
-}
-
-function removeElement(element) {
-  const section = element.parentNode;
-  element.remove();
-  if (!section.hasChildNodes()) {
-    section.remove();
-  }
 }
 
 export function renderBody(paragraphs) {

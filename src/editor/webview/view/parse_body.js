@@ -1,11 +1,7 @@
-import {getParagraphText, NO_MARKS} from '../../../formats/html/paragraph';
 import {ALIGNMENTS} from '../../protocol';
+import {splitCodeLines} from '../model/code_lines';
 import {normalizeListDepths} from '../model/list_depth';
-import {
-  continueFormat,
-  createParagraph,
-  PLAIN_FORMAT,
-} from '../model/paragraphs';
+import {createParagraph, PLAIN_FORMAT} from '../model/paragraphs';
 import {parseInertHtml} from './elements';
 import {readRuns} from './read_runs';
 import {walkParagraphs} from './walk_paragraphs';
@@ -44,16 +40,6 @@ function readFormat(element) {
     : format;
 }
 
-function splitCodeLines(format, runs) {
-  return getParagraphText({runs})
-    .split('\n')
-    .map((text, index) =>
-      createParagraph(index === 0 ? format : continueFormat(format), [
-        {marks: NO_MARKS, text},
-      ]),
-    );
-}
-
 /** Returns the one or more paragraphs of canonical HTML. */
 export function parseBody(html) {
   const fragment = parseInertHtml(html);
@@ -70,12 +56,7 @@ export function parseBody(html) {
       format.startsQuote = quote !== previousQuote && followsSameTag(quote);
     }
     previousQuote = quote;
-    const runs = readRuns(inlineNodes);
-    paragraphs.push(
-      format.kind === 'codeBlock'
-        ? splitCodeLines(format, runs)
-        : createParagraph(format, runs),
-    );
+    paragraphs.push(createParagraph(format, readRuns(inlineNodes)));
   });
-  return normalizeListDepths(paragraphs.flat());
+  return normalizeListDepths(paragraphs.flatMap(splitCodeLines));
 }

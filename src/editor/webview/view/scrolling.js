@@ -3,10 +3,9 @@ import {createCaret, selectOffsets} from '../model/selection';
 import {createDomRange} from './dom_selection';
 import {scroller} from './elements';
 import {getViews} from './paragraph_views';
+import {layOutScreenAround} from './sections';
 
 const CARET_MARGIN = 24;
-
-let laidOutSections = [];
 
 /** A caret outside a text node has no rectangle, so its neighbours give one. */
 function getCaretEdges({index, offset}) {
@@ -27,25 +26,9 @@ function getCaretEdges({index, offset}) {
   return {top: bottom - CARET_MARGIN, bottom};
 }
 
-/**
- * A skipped section has an estimated height. Those around the target are laid
- * out before scrolling, or the target would move once they appear.
- */
-function layOutSectionsAround(section) {
-  const sections = [
-    section.previousSibling,
-    section,
-    section.nextSibling,
-  ].filter(Boolean);
-  for (const candidate of [...laidOutSections, ...sections]) {
-    candidate.toggleAttribute('data-laid-out', sections.includes(candidate));
-  }
-  laidOutSections = sections;
-}
-
 /** Scrolls as little as possible to show position, margin away from the edges. */
 export function revealPosition(position, margin = CARET_MARGIN) {
-  layOutSectionsAround(getViews()[position.index].element.parentNode);
+  layOutScreenAround(getViews()[position.index].element.parentNode);
   const {top, bottom} = getCaretEdges(position);
   if (bottom + margin > scroller.clientHeight) {
     scroller.scrollTop += bottom + margin - scroller.clientHeight;
