@@ -3,7 +3,7 @@
  * base64, and an interpreter takes three times as long to decode data and
  * checksum it byte by byte.
  *
- * A CRC is linear: the state after a block is the XOR of what each byte of the
+ * A CRC is linear: the state after a block is the XOR of what each half of the
  * previous state, and each pair of characters, would produce if the rest were
  * zero. Those contributions are precomputed.
  */
@@ -18,9 +18,7 @@ const ALPHABET =
 const BLOCK_LENGTH = 16;
 const ZERO_BLOCK = 'A'.repeat(BLOCK_LENGTH);
 
-const createByteTable = getEntry => Int32Array.from(times(256, getEntry));
-
-const BYTE_TABLE = createByteTable(byte => {
+const BYTE_TABLE = times(256, byte => {
   let state = byte;
   for (let bitIndex = 0; bitIndex < 8; bitIndex++) {
     state = (state >>> 1) ^ (state & 1 ? POLYNOMIAL : 0);
@@ -35,12 +33,15 @@ function addBytes(initialState, bytes) {
   );
 }
 
-function createStateTable(byteIndex) {
+function listStateContributions(byteIndex) {
   const zeroBytes = decodeBase64(ZERO_BLOCK);
-  return createByteTable(byte => addBytes(byte << (8 * byteIndex), zeroBytes));
+  return times(256, code => ({
+    code,
+    state: addBytes(code << (8 * byteIndex), zeroBytes),
+  }));
 }
 
-function listContributions(characterIndex) {
+function listCharacterContributions(characterIndex) {
   return Array.from(ALPHABET, character => {
     const block =
       ZERO_BLOCK.slice(0, characterIndex) +
@@ -51,33 +52,35 @@ function listContributions(characterIndex) {
   });
 }
 
-/** The table's index is two ASCII codes as one little-endian integer. */
-function createPairTable(pairIndex) {
-  const table = new Int32Array(0x8000);
-  const secondContributions = listContributions(2 * pairIndex + 1);
-  for (const first of listContributions(2 * pairIndex)) {
-    for (const second of secondContributions) {
-      table[first.code | (second.code << 8)] = first.state ^ second.state;
+/** A table's index is the codes of its pair as one little-endian integer. */
+function createPairTables(pairCount, listContributions) {
+  return times(pairCount, pairIndex => {
+    const table = new Int32Array(0x10000);
+    const secondContributions = listContributions(2 * pairIndex + 1);
+    for (const first of listContributions(2 * pairIndex)) {
+      for (const second of secondContributions) {
+        table[first.code | (second.code << 8)] = first.state ^ second.state;
+      }
     }
-  }
-  return table;
+    return table;
+  });
 }
 
-const STATE_TABLES = times(4, createStateTable);
-const PAIR_TABLES = times(BLOCK_LENGTH / 2, createPairTable);
+const STATE_TABLES = createPairTables(2, listStateContributions);
+const CHARACTER_TABLES = createPairTables(8, listCharacterContributions);
 
 function addBlocks(initialState, base64) {
-  const [state0, state1, state2, state3] = STATE_TABLES;
-  const [pair0, pair1, pair2, pair3, pair4, pair5, pair6, pair7] = PAIR_TABLES;
-  const pairs = new Uint16Array(encodeUtf8(base64).slice().buffer);
-  const pairCount = pairs.length;
+  const [state0, state1] = STATE_TABLES;
+  const [pair0, pair1, pair2, pair3, pair4, pair5, pair6, pair7] =
+    CHARACTER_TABLES;
+  const {buffer, byteOffset} = encodeUtf8(base64);
+  const pairCount = base64.length / 2;
+  const pairs = new Uint16Array(buffer, byteOffset, pairCount);
   let state = initialState;
   for (let index = 0; index < pairCount; index += 8) {
     state =
-      state0[state & 0xff] ^
-      state1[(state >> 8) & 0xff] ^
-      state2[(state >> 16) & 0xff] ^
-      state3[state >>> 24] ^
+      state0[state & 0xffff] ^
+      state1[state >>> 16] ^
       pair0[pairs[index]] ^
       pair1[pairs[index + 1]] ^
       pair2[pairs[index + 2]] ^
