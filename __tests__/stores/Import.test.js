@@ -43,6 +43,14 @@ it('adds a file without chapters to the folder as a note', async () => {
   ]);
 });
 
+it('names an item after the title in its front matter', async () => {
+  const file = {fileName: 'a.md', text: '---\ntitle: Emma\n---\nb'};
+
+  const [{items}] = await importFiles(rootStore, [file]);
+
+  expect(items).toMatchObject([{title: 'Emma'}]);
+});
+
 it('offers a file with chapters as a book, with its counts', async () => {
   const {importStore, services} = rootStore;
   services.documentPicker.queueFiles([BOOK_FILE]);

@@ -12,6 +12,9 @@ import {encodeUtf8} from '../../src/utils/bytes';
 /** Captures refer to remote files, which must not be requested. */
 const DOCUMENT_PREFIX = `<!doctype html><meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">`;
 
+/** The rule of pell's document that makes each of its code elements a line. */
+const PELL_STYLE = '<style>code {display: block}</style>';
+
 const EXPECTED_MARKUP_BY_CAPTURE = {
   'google-docs/code-blocks.copy.html': '<code>Consecutive lines</code>',
   'google-docs/inline-formatting.copy.html':
@@ -58,9 +61,9 @@ function listMissingWords(expectedWords, canonicalHtml) {
   return expectedWords.slice(matchCount);
 }
 
-async function expectFaithfulNormalization(page, label, html) {
+async function expectFaithfulNormalization(page, label, html, styleHtml = '') {
   const canonicalHtml = normalizeHtml(html);
-  const expectedWords = await listDisplayedWords(page, html);
+  const expectedWords = await listDisplayedWords(page, styleHtml + html);
 
   expect
     .soft(listMissingWords(expectedWords, canonicalHtml), label)
@@ -105,7 +108,7 @@ test("stock pell's output keeps its words and normalizes idempotently", async ({
   );
 
   for (const html of htmlSet) {
-    await expectFaithfulNormalization(page, html, html);
+    await expectFaithfulNormalization(page, html, html, PELL_STYLE);
   }
 });
 

@@ -155,8 +155,8 @@ describe('numbering', () => {
 
   it.each([
     [
-      ['number', 'number', 'restart'],
-      '<ol><li>a</li><li>a</li></ol><ol><li>a</li></ol>',
+      ['number', 'restart', 'number'],
+      '<ol><li>a</li></ol><ol><li>a</li><li>a</li></ol>',
     ],
     [['task'], '<ul><li data-checked="true">a</li></ul>'],
     [['link'], '<ul><li>a</li></ul>'],

@@ -68,6 +68,8 @@ describe('Markdown', () => {
     ],
     ['1. a\n\n   b\n2. c', '<ol><li>a<br />b</li><li>c</li></ol>'],
     ['a\n\n* * *\n\nb', '<p>a</p><p><br /></p><p>b</p>'],
+    ['~a~ ~~~b~~~ ~~c ~5 d~~', '<p><s>a</s> ~~~b~~~ <s>c ~5 d</s></p>'],
+    ['1~2 or 3~4', '<p>1~2 or 3~4</p>'],
     ['[a](javascript:run())', '<p>a</p>'],
     ['The <title> tag\n\nb', '<p>The &lt;title&gt; tag</p><p>b</p>'],
     ['---\ntags: a\n---\nb', '<pre><code>tags: a</code></pre><p>b</p>'],
@@ -90,7 +92,7 @@ describe('Markdown', () => {
     async value => {
       const manuscript = await readFileAsHtml(
         'a.md',
-        `---\ntitle: ${value}\n---\nc`,
+        `--- \ntitle: ${value} \n--- \nc`,
       );
 
       expect(manuscript).toMatchObject({title: 'A: B', html: '<p>c</p>'});

@@ -11,9 +11,9 @@ function findLevelChild(element, levelIndex) {
 }
 
 /**
- * Returns getListLevel(numId, levelIndex), which gives {listId, depth,
- * isOrdered, markerText}, or null for an undefined level. In markerText, %1 to
- * %9 stand for the numbers of the levels.
+ * Returns getListLevel(numId, levelIndex), which describes a level of a list, or
+ * gives null if it is undefined. In markerText, %1 to %9 stand for the numbers
+ * of the levels.
  */
 export function createListLevelResolver(numberingXml) {
   const findNum = indexElements(numberingXml, 'w:num', NUM_ID);
@@ -36,8 +36,9 @@ export function createListLevelResolver(numberingXml) {
       return null;
     }
     return {
-      // Lists with one definition share their numbers unless one overrides it.
-      listId: override ? `num ${numId}` : `definition ${definitionId}`,
+      numId,
+      definitionId,
+      isRestart: Boolean(findChild(override, 'w:startOverride')),
       depth: Number(levelIndex) + 1,
       isOrdered: getChildValue(level, 'w:numFmt') !== 'bullet',
       markerText: getChildValue(level, 'w:lvlText') ?? '%1',

@@ -40,7 +40,8 @@ function convertCheckbox(contentHtml, listLevel) {
 
 /** Writes the paragraphs of one document, in order, as HTML blocks. */
 export class ParagraphWriter {
-  startedListIds = new Set();
+  usedNumIds = new Set();
+  usedDefinitionIds = new Set();
   /** The current number of each level of the numbered headings. */
   headingNumbers = [];
 
@@ -83,11 +84,21 @@ export class ParagraphWriter {
     return isKept ? `${escape(label)}\n` : '';
   }
 
+  /** Returns true if the numbers start again. Lists with one definition share them. */
+  enterList({numId, definitionId, isRestart}) {
+    const isNewList = isRestart
+      ? !this.usedNumIds.has(numId)
+      : !this.usedDefinitionIds.has(definitionId);
+    this.usedNumIds.add(numId);
+    this.usedDefinitionIds.add(definitionId);
+    return isNewList;
+  }
+
   /** Each item gets a list of its own, which its start or class joins to the preceding one. */
-  writeListItem(blockHtml, {listId, depth, isOrdered}) {
+  writeListItem(blockHtml, listLevel) {
+    const {depth, isOrdered} = listLevel;
     const itemHtml = `<li aria-level="${depth}">${blockHtml}</li>`;
-    const start = this.startedListIds.has(listId) ? 2 : 1;
-    this.startedListIds.add(listId);
+    const start = this.enterList(listLevel) ? 1 : 2;
     return isOrdered
       ? `<ol start="${start}">${itemHtml}</ol>`
       : `<ul class="continued">${itemHtml}</ul>`;

@@ -3,42 +3,15 @@ import identity from 'lodash/identity';
 import MarkdownIt from 'markdown-it';
 import {NestingTooDeepError} from '../errors';
 import {PAGE_SEPARATOR_HTML} from '../page_separator';
+import {parseFootnote} from './parse_footnote';
+import {parseTildes} from './parse_tildes';
 
 /** markdown-it silently skips the content of blocks nested this deep. */
 const MAX_NESTING = 100;
 
 const TASK_MARKER = /^\[([ xX])\](?:[ \t]|$)/;
-const FOOTNOTE_DEFINITION = /^\[\^[^\]\s]+\]:/;
 const HIDING_START_TAG =
-  /<(iframe|noembed|noframes|noscript|script|style|template|title|xml)\b/gi;
-
-function startsFootnote({src, bMarks, tShift, eMarks}, lineIndex) {
-  return FOOTNOTE_DEFINITION.test(
-    src.slice(bMarks[lineIndex] + tShift[lineIndex], eMarks[lineIndex]),
-  );
-}
-
-/** Keeps "[^1]: Ibid." as a paragraph; CommonMark hides it as a link definition. */
-function parseFootnote(state, startLine, endLine, isLookahead) {
-  const isFootnote = startsFootnote(state, startLine);
-  if (isFootnote && !isLookahead) {
-    state.line = startLine + 1;
-    while (
-      state.line < endLine &&
-      !state.isEmpty(state.line) &&
-      state.sCount[state.line] > state.sCount[startLine]
-    ) {
-      state.line += 1;
-    }
-    state.push('paragraph_open', 'p', 1);
-    Object.assign(state.push('inline', '', 0), {
-      content: state.getLines(startLine, state.line, 0, false).trim(),
-      children: [],
-    });
-    state.push('paragraph_close', 'p', -1);
-  }
-  return isFootnote;
-}
+  /<(iframe|noembed|noframes|noscript|plaintext|script|style|template|textarea|title|xml|xmp)\b/gi;
 
 function convertTaskMarkers({tokens}) {
   tokens.forEach((token, index) => {
@@ -61,7 +34,7 @@ function assertNestingDepth({tokens}) {
   }
 }
 
-/** An unclosed tag in prose, such as "the <title> element", would hide all later text. */
+/** An unclosed tag in prose, such as "the <title> element", would hide or garble all later text. */
 function renderRawHtml(tokens, index) {
   const html = tokens[index].content;
   if (html.trim() === '<!-- page -->') {
@@ -87,6 +60,7 @@ export function createParser() {
   parser.block.ruler.before('reference', 'footnote', parseFootnote, {
     alt: ['paragraph', 'reference'],
   });
+  parser.inline.ruler.before('strikethrough', 'tildes', parseTildes);
   parser.core.ruler.after('block', 'task_markers', convertTaskMarkers);
   parser.core.ruler.after('block', 'nesting_depth', assertNestingDepth);
   parser.renderer.rules.html_block = renderRawHtml;

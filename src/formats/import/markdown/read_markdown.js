@@ -3,12 +3,14 @@ import {decodeText} from '../decode_text';
 import {assertLineCount} from '../limits';
 import {createParser} from './create_parser';
 
-const FRONT_MATTER = /^---\n([\w-]+:[^]*?)\n(?:---|\.\.\.)(?:\n|$)/;
-const TITLE_FIELD = /^title: +(["']?)([^\s|>].*)\1$/m;
+const FRONT_MATTER = /^--- *\n([\w-]+:[^]*?)\n(?:---|\.\.\.) *(?:\n|$)/;
+const TITLE_FIELD = /^title: +([^\s|>].*)/m;
+const QUOTED_VALUE = /^(["'])(.*)\1$/;
 
 /** YAML front matter is kept as a code block, unless it has only the title. */
 function readFrontMatter(yaml) {
-  const [titleField = '', , title] = yaml.match(TITLE_FIELD) ?? [];
+  const [titleField = '', value] = yaml.match(TITLE_FIELD) ?? [];
+  const title = value?.trim().replace(QUOTED_VALUE, '$2');
   return {title, html: yaml === titleField ? '' : `<pre>${escape(yaml)}</pre>`};
 }
 
