@@ -11,8 +11,11 @@ it('returns the preview, counts and distinct media ids', () => {
   });
 });
 
-it('limits the preview to 100 characters', () => {
-  const {previewText} = summarizeBody(`<p>${'😀'.repeat(101)}</p>`);
+it.each([
+  [100, '😀'.repeat(100)],
+  [101, `${'😀'.repeat(99)}…`],
+])('previews %i characters in at most 100', (characterCount, expectedText) => {
+  const {previewText} = summarizeBody(`<p>${'😀'.repeat(characterCount)}</p>`);
 
-  expect(previewText).toBe('😀'.repeat(100));
+  expect(previewText).toBe(expectedText);
 });

@@ -7,7 +7,9 @@ const MAX_PREVIEW_LENGTH = 100;
 
 function createPreviewText(text) {
   const firstWords = text.trim().split(/\s+/, MAX_PREVIEW_LENGTH);
-  return truncateText(firstWords.join(' '), MAX_PREVIEW_LENGTH);
+  const line = firstWords.join(' ');
+  const isComplete = truncateText(line, MAX_PREVIEW_LENGTH) === line;
+  return isComplete ? line : `${truncateText(line, MAX_PREVIEW_LENGTH - 1)}…`;
 }
 
 /** Returns the fields that a record keeps so that lists never read its body. */
