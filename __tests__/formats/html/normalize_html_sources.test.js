@@ -84,6 +84,13 @@ describe('style elements', () => {
     );
   });
 
+  it('separates the words that a descendant rule displays as blocks', () => {
+    const html =
+      '<style>p .line {display: block}</style><p><span class="line">a</span>b</p>';
+
+    expect(normalizeHtml(html)).toBe('<p>a b</p>');
+  });
+
   it('ignores comments, at-rules and rules that hide text', () => {
     const html = `<style>/* p {font-weight: bold} */ p {display: none}
       @media print {b {} p {font-style: italic}}</style><p>a</p>`;

@@ -55,5 +55,7 @@ export function getElementLayout(element, parent) {
     return parent.isInInlineBlock ? 'box' : 'block';
   }
   const isFlexItem = /flex|grid/.test(parent.style.display ?? '');
-  return BOX_TAGS.has(name) || isFlexItem ? 'box' : 'inline';
+  return BOX_TAGS.has(name) || isFlexItem || style.mayBeBlock
+    ? 'box'
+    : 'inline';
 }

@@ -1,6 +1,7 @@
 import {parseDeclarations} from './declarations';
 
 const COMMENT = /\/\*[^]*?(?:\*\/|$)|<!--|-->/g;
+const FINAL_CLASS = /\.[\w-]+$/;
 
 /** Calls onRule(selectorText, declarationText) for each rule outside an at-rule. */
 function forEachRule(cssText, onRule) {
@@ -25,6 +26,9 @@ function forEachRule(cssText, onRule) {
 export class StyleSheet {
   stylesBySelector = new Map();
 
+  /** The last class of each selector, supported or not, that sets display: block. */
+  blockSelectors = new Set();
+
   addRules(cssText) {
     forEachRule(cssText, (selectorText, declarationText) => {
       const style = parseDeclarations(declarationText);
@@ -36,6 +40,9 @@ export class StyleSheet {
         const key = selector.trim();
         const earlierStyle = this.stylesBySelector.get(key);
         this.stylesBySelector.set(key, {...earlierStyle, ...style});
+        if (style.display === 'block') {
+          this.blockSelectors.add(key.match(FINAL_CLASS)?.[0]);
+        }
       }
     });
   }
@@ -47,7 +54,9 @@ export class StyleSheet {
       ...classNames.map(className => `.${className}`),
       ...classNames.map(className => `${tagName}.${className}`),
     ];
-    const style = {};
+    const style = {
+      mayBeBlock: selectors.some(selector => this.blockSelectors.has(selector)),
+    };
     for (const selector of selectors) {
       Object.assign(style, this.stylesBySelector.get(selector));
     }
