@@ -27,9 +27,10 @@ function setTypingStyle(marks) {
   state.isSettingTypingStyle = false;
 }
 
-function handleCompositionStart() {
+/** replacedText is '' when an Android keyboard only marks an existing word. */
+function handleCompositionStart({data: replacedText}) {
   readBrowserChanges();
-  if (spansParagraphs(state.selection)) {
+  if (replacedText && spansParagraphs(state.selection)) {
     editText(deleteSelection, 'insert');
   }
   state.isComposing = true;

@@ -156,7 +156,9 @@ li[data-checked='true']::after {
   height: var(--box);
 }
 
+/* The text after the slash is what a screen reader announces. */
 li[data-checked]::before {
+  content: '' / '☐';
   border: 2px solid var(--secondary-text);
   border-radius: 0.3em;
 }
@@ -166,6 +168,7 @@ li[data-checked='true'] {
 }
 
 li[data-checked='true']::before {
+  content: '' / '☑';
   border-color: var(--accent);
   background: var(--accent);
 }
