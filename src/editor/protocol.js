@@ -47,7 +47,7 @@ export const EditorCommand = Object.freeze({
   /** `{format}`: one of INLINE_FORMATS or BLOCK_FORMATS. */
   TOGGLE_FORMAT: 'toggleFormat',
 
-  /** `{alignment}`: one of ALIGNMENTS. The active one resets to 'left'. */
+  /** `{alignment}`: one of ALIGNMENTS. The active one resets to the default. */
   TOGGLE_ALIGNMENT: 'toggleAlignment',
 
   /** Ticks or unticks the task at the selection, as a tap on its box does. */
@@ -178,7 +178,7 @@ export const BLOCK_FORMATS = Object.freeze([
   'codeBlock',
 ]);
 
-/** 'left' is the default, and means the start of a right-to-left paragraph. */
+/** The default is 'left', or 'right' in a right-to-left paragraph. */
 export const ALIGNMENTS = Object.freeze(['left', 'center', 'right', 'justify']);
 
 export const MIN_IMAGE_WIDTH = 48;

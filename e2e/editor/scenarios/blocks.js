@@ -1,5 +1,6 @@
 import {
   GO_TO_START,
+  insertHtml,
   pressKey,
   REDO,
   SELECT_ALL,
@@ -25,6 +26,25 @@ export const BLOCK_SCENARIOS = [
     html: '<p style="text-align:right">one</p>',
     steps: [toggleAlignment('left')],
     expectedHtml: '<p>one</p>',
+  },
+  {
+    name: 'left is stored only on a right-to-left paragraph',
+    html: '<p>مرحبا</p><p>one</p>',
+    steps: [SELECT_ALL, toggleAlignment('left')],
+    expectedHtml: '<p style="text-align:left">مرحبا</p><p>one</p>',
+  },
+  {
+    name: 'right removes the alignment of a right-to-left paragraph',
+    html: '<p style="text-align:left">مرحبا</p>',
+    steps: [toggleAlignment('right')],
+    expectedHtml: '<p>مرحبا</p>',
+  },
+  {
+    name: 'left continues in the next right-to-left paragraph',
+    html: '<p style="text-align:left">مرحبا</p>',
+    steps: [pressKey('Enter'), insertHtml('<p>بك</p>')],
+    expectedHtml:
+      '<p style="text-align:left">مرحبا</p><p style="text-align:left">بك</p>',
   },
   {
     name: 'the active alignment turns off',

@@ -1,4 +1,5 @@
 import {defineBrowserEditTests} from './browser_edit_suite';
+import {defineDirectionTests} from './direction_suite';
 import {defineFindTests} from './find_suite';
 import {defineImageTests} from './image_suite';
 import {defineLayoutTests} from './layout_suite';
@@ -14,5 +15,6 @@ export function defineEditorTests(test) {
   test.describe('images', () => defineImageTests(test));
   test.describe('find', () => defineFindTests(test));
   test.describe('layout', () => defineLayoutTests(test));
+  test.describe('direction', () => defineDirectionTests(test));
   test.describe('safety', () => defineSafetyTests(test));
 }

@@ -13,7 +13,8 @@ import {
   focusContent,
   prepareForEdit,
 } from './input/browser_changes';
-import {toggleAlignment, toggleChecked} from './model/block_formats';
+import {toggleAlignment} from './model/alignment';
+import {toggleChecked} from './model/block_formats';
 import {
   insertImage,
   removeSelectedImage,

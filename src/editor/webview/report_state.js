@@ -10,6 +10,7 @@ import {describeSelectedImage} from './selected_image';
 import {state} from './state';
 import {scroller} from './view/elements';
 import {takeMissingMediaIds} from './view/images';
+import {getViews} from './view/paragraph_views';
 
 function getSelectionCounts() {
   if (isCaret(state.selection)) {
@@ -19,6 +20,11 @@ function getSelectionCounts() {
   return text === ''
     ? null
     : {wordCount: countWords(text), characterCount: countCharacters(text)};
+}
+
+function getDisplayedDirection() {
+  // Stale views can be fewer than the paragraphs.
+  return getViews()[state.selection.start.index]?.element.dir || scroller.dir;
 }
 
 function isBodyEmpty() {
@@ -46,7 +52,7 @@ export function reportState() {
     postEvent(EditorEvent.IMAGES_REQUESTED, {mediaIds});
   }
   postIfChanged(EditorEvent.TOOLBAR_STATE_CHANGED, {
-    state: getToolbarState(state, state.history),
+    state: getToolbarState(state, state.history, getDisplayedDirection()),
   });
   postIfChanged(EditorEvent.SELECTION_COUNTS_CHANGED, {
     counts: getSelectionCounts(),

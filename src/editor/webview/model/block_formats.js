@@ -32,20 +32,6 @@ export function toggleBlockFormat(body, blockFormat) {
   );
 }
 
-export function getAlignment({paragraphs, selection}) {
-  return paragraphs[selection.start.index].format.alignment ?? 'left';
-}
-
-export function toggleAlignment(body, alignment) {
-  const isActive = getSelectedParagraphs(body).every(
-    ({format}) => format.alignment === alignment,
-  );
-  const isDefault = isActive || alignment === 'left';
-  return changeSelectedFormats(body, () => ({
-    alignment: isDefault ? null : alignment,
-  }));
-}
-
 /** Ticks or unticks paragraph index if it is a task. */
 export function toggleChecked({paragraphs, selection}, index) {
   const paragraph = paragraphs[index];

@@ -2,6 +2,7 @@ import {
   serializeAttribute,
   serializeRuns,
 } from '../../../formats/html/serialize_runs';
+import {getStoredAlignment} from './alignment';
 import {getNesting} from './nesting';
 
 /**
@@ -78,14 +79,16 @@ function convertToCode(inlineHtml, isLastLine) {
   return isLastLine ? code : code.replace(/\n$/, '');
 }
 
-function serializeContent({paragraph: {format, runs}, endTags}) {
+function serializeContent({paragraph, endTags}) {
+  const {format, runs} = paragraph;
   const inlineHtml = serializeRuns(runs);
   if (format.kind === 'codeBlock') {
     return convertToCode(inlineHtml, endTags !== SIBLING_SEPARATORS.pre);
   }
+  const alignment = getStoredAlignment(paragraph);
   const style = serializeAttribute(
     'style',
-    format.alignment && `text-align:${format.alignment}`,
+    alignment && `text-align:${alignment}`,
   );
   if (format.kind === 'text') {
     return `<p${style}>${inlineHtml}</p>`;

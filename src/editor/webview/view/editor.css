@@ -120,7 +120,7 @@ ol[data-digits='3'] {
 }
 
 ol:is([data-digits='4'], [data-digits='5']) {
-  margin-inline-start: 3ch;
+  margin-inline-start: 2ch;
 }
 
 ul[data-marker='1'] {
@@ -236,6 +236,11 @@ img {
   max-width: 100%;
   height: auto;
   vertical-align: top;
+}
+
+/* The default tint hides an image while it is being resized. */
+img::selection {
+  background: rgb(128 128 128 / 25%);
 }
 
 img[data-pending] {

@@ -30,7 +30,7 @@ function readItemFormat(item) {
 
 function readFormat(element) {
   const {textAlign} = element.style;
-  const isAligned = textAlign !== 'left' && ALIGNMENTS.includes(textAlign);
+  const isAligned = ALIGNMENTS.includes(textAlign);
   const format = {...PLAIN_FORMAT, alignment: isAligned ? textAlign : null};
   if (element.localName === 'pre') {
     return {...format, kind: 'codeBlock', startsGroup: followsSameTag(element)};

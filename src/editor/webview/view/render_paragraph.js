@@ -1,6 +1,5 @@
-import {getParagraphText} from '../../../formats/html/paragraph';
 import {serializeRuns} from '../../../formats/html/serialize_runs';
-import {getTextDirection} from '../../../utils/text_direction';
+import {getDirection, getStoredAlignment} from '../model/alignment';
 import {getGroupTag} from '../model/nesting';
 import {parseInertHtml} from './elements';
 import {prepareImage} from './images';
@@ -27,10 +26,10 @@ function wrapElement(element, tag) {
 /** Records a paragraph that the view's DOM shows already. */
 export function setViewParagraph(view, paragraph) {
   view.paragraph = paragraph;
-  view.direction =
-    paragraph.format.kind === 'codeBlock'
-      ? 'ltr'
-      : getTextDirection(getParagraphText(paragraph));
+  view.direction = getDirection(paragraph);
+  if (paragraph.format.alignment) {
+    view.textElement.style.textAlign = getStoredAlignment(paragraph);
+  }
 }
 
 /** Returns a ParagraphView. */
@@ -41,9 +40,6 @@ export function renderParagraph(paragraph) {
 
   const textElement = document.createElement(TEXT_TAGS[format.kind] ?? 'li');
   textElement.append(inlineContent);
-  if (format.alignment) {
-    textElement.style.textAlign = format.alignment;
-  }
   if (format.kind === 'taskList') {
     textElement.dataset.checked = format.isChecked;
   }
