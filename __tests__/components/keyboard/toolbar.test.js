@@ -99,6 +99,41 @@ describe('links', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/starts with https/);
   });
 
+  it('edits a tapped link', async () => {
+    await openLinkSheet(EditorEvent.LINK_TAPPED, 'https://example.com');
+
+    await pressButton('Edit link');
+    await typeText('Text', 'home page');
+    await pressButton('Save');
+
+    expect(await findCommand(EditorCommand.SET_LINK)).toMatchObject({
+      text: 'home page',
+      url: 'https://example.com',
+    });
+  });
+
+  it('opens a tapped link', async () => {
+    const {linkOpener} = await openLinkSheet(
+      EditorEvent.LINK_TAPPED,
+      'https://example.com',
+    );
+
+    await pressButton('Open link');
+    await waitForSheetToClose();
+
+    expect(linkOpener.openedUrls).toEqual(['https://example.com']);
+  });
+
+  it('removes a tapped link', async () => {
+    await openLinkSheet(EditorEvent.LINK_TAPPED, 'https://example.com');
+
+    await pressButton('Remove link');
+
+    expect(await findCommand(EditorCommand.REMOVE_LINK)).toMatchObject({
+      documentId: getMountedEditor().documentId,
+    });
+  });
+
   it('copies the URL of a tapped link', async () => {
     const {clipboard} = await openLinkSheet(
       EditorEvent.LINK_TAPPED,

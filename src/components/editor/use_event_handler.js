@@ -5,7 +5,7 @@ import {useServices, useStores} from '../store_context';
 import {useAction} from '../use_action';
 import {useEditor} from './editor_context';
 import {sendImages} from './send_images';
-import {useLinkSheets} from './use_link_sheets';
+import {useLinkSheet} from './use_link_sheet';
 
 /** Returns handleEvent(event), which records each EditorEvent and answers it if due. */
 export function useEventHandler({onReady}) {
@@ -13,7 +13,7 @@ export function useEventHandler({onReady}) {
   const {editorStore, mediaStore} = useStores();
   const {toast} = useServices();
   const {document, sendCommand} = useEditor();
-  const {editLink, showLinkActions} = useLinkSheets();
+  const showLinkSheet = useLinkSheet();
   const runAction = useAction();
 
   async function insertPastedContent(event) {
@@ -53,8 +53,8 @@ export function useEventHandler({onReady}) {
     [EditorEvent.BODY_LIMIT_REACHED]: () =>
       toast.showToast(t('errors.bodyTooLarge')),
     [EditorEvent.PASTED]: insertPastedContent,
-    [EditorEvent.LINK_READ]: editLink,
-    [EditorEvent.LINK_TAPPED]: showLinkActions,
+    [EditorEvent.LINK_READ]: showLinkSheet,
+    [EditorEvent.LINK_TAPPED]: showLinkSheet,
     [EditorEvent.IMAGES_REQUESTED]: sendRequestedImages,
   };
 

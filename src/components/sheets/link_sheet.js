@@ -1,61 +1,45 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {parseLinkUrl} from '../../utils/link_url';
-import {Button} from '../controls/button';
-import {TextField} from '../controls/text_field';
+import {LinkActions} from '../link/link_actions';
+import {LinkForm} from '../link/link_form';
 import {Sheet, useCloseSheet} from './sheet';
 
-/** Edits payload, {text, url}, and closes with the result. url is null for a new link. */
+/**
+ * Edits payload.link, {text, url}; url is null for a new link. With
+ * payload.showsActions, it starts with the list of actions. It closes with
+ * {choice: 'save', link}, or with a choice of 'open', 'copy' or 'remove'.
+ *
+ * Both steps share a sheet, because iOS cannot open one while another closes.
+ */
 export function LinkSheet({payload}) {
   const {t} = useTranslation();
   const closeSheet = useCloseSheet();
-  const urlInputRef = useRef(null);
-  const [text, setText] = useState(payload.text);
-  const [urlText, setUrlText] = useState(payload.url ?? '');
-  const [isUrlRejected, setIsUrlRejected] = useState(false);
+  const [showsActions, setShowsActions] = useState(payload.showsActions);
+  const [hasEdits, setHasEdits] = useState(false);
+  const {url} = payload.link;
 
-  function changeUrlText(nextUrlText) {
-    setUrlText(nextUrlText);
-    setIsUrlRejected(false);
-  }
-
-  function submitLink() {
-    const url = parseLinkUrl(urlText);
-    if (url) {
-      closeSheet({text: text.trim() === '' ? '' : text, url});
-    } else {
-      setIsUrlRejected(true);
-    }
+  if (showsActions) {
+    return (
+      <Sheet title={t('editor.tools.link')}>
+        <LinkActions
+          url={url}
+          onChoose={choice =>
+            choice === 'edit' ? setShowsActions(false) : closeSheet({choice})
+          }
+        />
+      </Sheet>
+    );
   }
 
   return (
     <Sheet
-      title={t(payload.url ? 'editor.link.edit' : 'editor.link.add')}
-      hasEdits={text !== payload.text || urlText !== (payload.url ?? '')}>
-      <TextField
-        enterKeyHint="next"
-        submitBehavior="submit"
-        label={t('editor.link.text')}
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={() => urlInputRef.current.focus()}
+      title={t(url ? 'editor.link.edit' : 'editor.link.add')}
+      hasEdits={hasEdits}>
+      <LinkForm
+        initialLink={payload.link}
+        onEdit={() => setHasEdits(true)}
+        onSubmit={link => closeSheet({choice: 'save', link})}
       />
-      <TextField
-        ref={urlInputRef}
-        autoFocus
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="done"
-        inputMode="url"
-        submitBehavior="submit"
-        errorMessage={isUrlRejected ? t('editor.link.invalidUrl') : null}
-        label={t('editor.link.url')}
-        placeholder={t('editor.link.urlExample')}
-        value={urlText}
-        onChangeText={changeUrlText}
-        onSubmitEditing={submitLink}
-      />
-      <Button label={t('common.save')} onPress={submitLink} />
     </Sheet>
   );
 }

@@ -6,7 +6,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ListCell} from '../cells/list_cell';
 import {AppText} from '../controls/app_text';
-import {Sheet, useCloseSheet} from './sheet';
 
 const ICONS_BY_CHOICE = {
   open: ExternalLinkIcon,
@@ -15,15 +14,14 @@ const ICONS_BY_CHOICE = {
   remove: UnlinkIcon,
 };
 
-/** Shows payload.url and closes with 'open', 'copy', 'edit' or 'remove'. */
-export function LinkActionsSheet({payload}) {
+/** onChoose receives 'open', 'copy', 'edit' or 'remove'. */
+export function LinkActions({url, onChoose}) {
   const {t} = useTranslation();
-  const closeSheet = useCloseSheet();
 
   return (
-    <Sheet title={t('editor.tools.link')}>
+    <>
       <AppText color="secondaryText" numberOfLines={3}>
-        {payload.url}
+        {url}
       </AppText>
       <View>
         {Object.entries(ICONS_BY_CHOICE).map(([choice, icon]) => (
@@ -32,10 +30,10 @@ export function LinkActionsSheet({payload}) {
             icon={icon}
             label={t(`editor.link.${choice}`)}
             isDestructive={choice === 'remove'}
-            onPress={() => closeSheet(choice)}
+            onPress={() => onChoose(choice)}
           />
         ))}
       </View>
-    </Sheet>
+    </>
   );
 }

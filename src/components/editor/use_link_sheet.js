@@ -1,41 +1,35 @@
 import {useTranslation} from 'react-i18next';
 import {SheetManager} from 'react-native-actions-sheet';
-import {EditorCommand} from '../../editor/protocol';
+import {EditorCommand, EditorEvent} from '../../editor/protocol';
 import {useDismissKeyboard} from '../keyboard/use_dismiss_keyboard';
 import {useServices} from '../store_context';
 import {useEditor} from './editor_context';
 
-/** Returns editLink and showLinkActions, which take the {text, url} of a link event. */
-export function useLinkSheets() {
+/** Returns showLinkSheet(event), which answers LINK_READ and LINK_TAPPED. */
+export function useLinkSheet() {
   const {t} = useTranslation();
   const {clipboard, linkOpener, toast} = useServices();
   const {document, sendCommand} = useEditor();
   const dismissKeyboard = useDismissKeyboard();
   const documentId = document.id;
 
-  async function editLink({text, url}) {
+  return async function showLinkSheet({type, text, url}) {
     dismissKeyboard();
-    const link = await SheetManager.show('link', {payload: {text, url}});
-    if (link) {
-      sendCommand({type: EditorCommand.SET_LINK, documentId, ...link});
-      sendCommand({type: EditorCommand.FOCUS, documentId});
-    }
-  }
-
-  async function showLinkActions({text, url}) {
-    dismissKeyboard();
-    const choice = await SheetManager.show('linkActions', {payload: {url}});
+    const payload = {
+      link: {text, url},
+      showsActions: type === EditorEvent.LINK_TAPPED,
+    };
+    const {choice, link} = (await SheetManager.show('link', {payload})) ?? {};
     if (choice === 'open') {
       await linkOpener.openUrl(url);
     } else if (choice === 'copy') {
       await clipboard.copyText(url);
       toast.showToast(t('editor.link.copied'));
-    } else if (choice === 'edit') {
-      await editLink({text, url});
+    } else if (choice === 'save') {
+      sendCommand({type: EditorCommand.SET_LINK, documentId, ...link});
+      sendCommand({type: EditorCommand.FOCUS, documentId});
     } else if (choice === 'remove') {
       sendCommand({type: EditorCommand.REMOVE_LINK, documentId});
     }
-  }
-
-  return {editLink, showLinkActions};
+  };
 }
