@@ -1,3 +1,4 @@
+import {setTimeout} from 'node:timers/promises';
 import {
   act,
   fireEvent,
@@ -25,6 +26,9 @@ const VIEWS = {
   MenuView: FakeMenuView,
   RichEditor: FakeRichEditor,
 };
+
+/** After a sheet closes, react-native-actions-sheet sets state once more. */
+const SHEET_CLEANUP_DELAY_MS = 50;
 
 let backHandlers = [];
 
@@ -131,4 +135,5 @@ export async function waitForSheetToClose() {
   await waitFor(() =>
     expect(screen.queryAllByTestId('sheet-backdrop').length).toBe(0),
   );
+  await act(() => setTimeout(SHEET_CLEANUP_DELAY_MS));
 }

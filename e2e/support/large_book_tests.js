@@ -13,6 +13,15 @@ const MAX_MOUNTED_ROW_COUNT = 60;
 /** Auto-scroll advances by frame, so it takes longer on a busy machine. */
 const AUTO_SCROLL_TIMEOUT_MS = 120000;
 
+async function openChapterFromSearch(page, title) {
+  await page.getByRole('searchbox').fill(title);
+  await page
+    .getByRole('button', {name: `${title}, Chapter`})
+    .first()
+    .click();
+  await expect(getHandle(page, title)).toBeInViewport();
+}
+
 /** Declares the tests of a book with several hundred chapters, which getChapters returns. */
 export function declareLargeBookTests(getChapters) {
   test('browses a large book with few rows and no bodies', async ({page}) => {
@@ -49,7 +58,7 @@ export function declareLargeBookTests(getChapters) {
     await page.mouse.up();
 
     await expect(getButton(page, 'Undo')).toBeVisible();
-    await expect(getHandle(page, 'Chapter 1')).toBeInViewport();
+    await expect(getButton(page, 'Add chapter')).toBeInViewport({ratio: 1});
     expect((await listRowTitles(page)).slice(-2)).toEqual([
       chapters.at(-1).title,
       'Chapter 1',
@@ -61,8 +70,19 @@ export function declareLargeBookTests(getChapters) {
   }) => {
     await createBook(page, getChapters());
 
-    await page.getByRole('searchbox').fill('chapter 250');
-    await page.getByRole('button', {name: /^Chapter 250, Chapter/}).click();
+    await openChapterFromSearch(page, 'Chapter 250');
+
+    await expect(getButton(page, 'Add page to Chapter 250')).toBeInViewport();
+  });
+
+  test('keeps a chapter of a large book in view on Expand all', async ({
+    page,
+  }) => {
+    await createBook(page, getChapters());
+    await openChapterFromSearch(page, 'Chapter 250');
+    await selectMenuAction(page, 'More', 'Collapse all');
+
+    await selectMenuAction(page, 'More', 'Expand all');
 
     await expect(getButton(page, 'Add page to Chapter 250')).toBeInViewport();
   });

@@ -41,6 +41,16 @@ export function BookOutline({book, sections, initialChapterId, isNew}) {
     [book.id, expandChapter, highlightRow, sections, toggleChapter],
   );
 
+  // The rows above the viewport change too, so the list must find its chapter again.
+  const handleToggleAll = useCallback(() => {
+    const {startIndex, endIndex} = listRef.current.computeVisibleIndices();
+    toggleAll();
+    if (startIndex > 0) {
+      const middleRow = rows[Math.floor((startIndex + endIndex) / 2)];
+      highlightRow(middleRow.section.chapter.id);
+    }
+  }, [highlightRow, rows, toggleAll]);
+
   // The navigator renders the header outside this component.
   const renderMenuButton = useCallback(
     () => (
@@ -48,11 +58,11 @@ export function BookOutline({book, sections, initialChapterId, isNew}) {
         <BookMenuButton
           book={book}
           isAnyExpanded={isAnyExpanded}
-          onToggleAll={toggleAll}
+          onToggleAll={handleToggleAll}
         />
       </OutlineContext>
     ),
-    [book, isAnyExpanded, outline, toggleAll],
+    [book, handleToggleAll, isAnyExpanded, outline],
   );
 
   useLayoutEffect(() => {

@@ -2,6 +2,8 @@ import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 import {useTheme} from '../../theme/theme_context';
 
 const HIGHLIGHT_DURATION_MS = 2000;
+/** scrollToIndex ignores the footer, so it leaves this many rows under the undo bar. */
+const END_ROW_COUNT = 2;
 
 /**
  * highlightRow(key) marks a row for a moment and scrolls it into view. The row of
@@ -19,12 +21,14 @@ export function useRowHighlight({listRef, rows, initialKey}) {
     const list = listRef.current;
     const index = rows.findIndex(row => row.key === key);
     const {startIndex, endIndex} = list.computeVisibleIndices();
-    if (index < startIndex || index >= endIndex) {
-      list.scrollToIndex({
-        index,
-        viewPosition: 0.5,
-        animated: !isMotionReduced,
-      });
+    if (index >= startIndex && index < endIndex) {
+      return;
+    }
+    const animated = !isMotionReduced;
+    if (index < rows.length - END_ROW_COUNT) {
+      list.scrollToIndex({index, viewPosition: 0.5, animated});
+    } else {
+      list.scrollToEnd({animated});
     }
   });
 

@@ -1,5 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ListCellContainer} from '../controls/list_cell_container';
 
 const ROW_HEIGHT = 48;
 const MAX_VISIBLE_ROW_COUNT = 9.5;
@@ -13,7 +14,11 @@ export function SheetList({data, ...listProps}) {
   );
   return (
     <View style={[styles.list, {height: visibleRowCount * ROW_HEIGHT}]}>
-      <FlashList data={data} {...listProps} />
+      <FlashList
+        CellRendererComponent={ListCellContainer}
+        data={data}
+        {...listProps}
+      />
     </View>
   );
 }

@@ -9,6 +9,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStyles} from '../../theme/theme_context';
 import {AppText} from '../controls/app_text';
+import {ListCellContainer} from '../controls/list_cell_container';
 import {useStores} from '../store_context';
 import {SidebarFolder} from './sidebar_folder';
 import {SidebarLink} from './sidebar_link';
@@ -58,6 +59,7 @@ export const Sidebar = observer(function Sidebar({
         {headerButton}
       </View>
       <FlashList
+        CellRendererComponent={ListCellContainer}
         data={isCollapsed ? rows.filter(row => row.depth === 0) : rows}
         keyExtractor={row => row.folder.id}
         renderItem={({item}) => (
