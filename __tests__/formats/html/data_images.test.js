@@ -3,7 +3,11 @@ import {extractDataImages} from '../../../src/formats/html/data_images';
 import {ImageCollector} from '../../../src/formats/html/image_collector';
 import {decodeBase64} from '../../../src/utils/bytes';
 import {MAX_IMAGE_BYTES} from '../../../src/utils/limits';
-import {IMAGE_FILES} from '../../support/export_fixtures';
+import {
+  createExifImageFile,
+  IMAGE_FILES,
+  PORTRAIT_TIFF_HEX,
+} from '../../support/export_fixtures';
 
 const {dataBase64} = IMAGE_FILES.png;
 const PNG_URL = `data:image/png;base64,${dataBase64}`;
@@ -36,6 +40,23 @@ it.each([
 
   expect(images).toMatchObject([{mime: 'image/png', dataBase64}]);
 });
+
+it.each([
+  ['', {width: 12, height: 16}],
+  ['width="30" height="40"', {width: 30, height: 40}],
+  ['width="40" height="30"', {width: 30, height: 40}],
+])(
+  'sizes an Exif-rotated photo with %j upright',
+  async (attributes, expectedSize) => {
+    const file = createExifImageFile(PORTRAIT_TIFF_HEX);
+
+    const {images} = await extractDataImages(
+      `<img src="data:image/jpeg;base64,${file.dataBase64}" ${attributes}>`,
+    );
+
+    expect(images).toMatchObject([expectedSize]);
+  },
+);
 
 it('derives the height from a stated width', async () => {
   const {images} = await extractDataImages(`<img src="${PNG_URL}" width="32">`);

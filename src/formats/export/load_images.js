@@ -1,6 +1,6 @@
 import {decodeBase64} from '../../utils/bytes';
 import {getImageInfo} from '../image_info';
-import {readJpegOrientation, rotateSize} from './jpeg_orientation';
+import {readJpegOrientation, rotateSize} from '../jpeg_orientation';
 
 const EXTENSIONS_BY_MIME = {
   'image/gif': 'gif',

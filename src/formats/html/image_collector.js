@@ -2,6 +2,7 @@ import {decodeBase64, encodeBase64} from '../../utils/bytes';
 import {createId} from '../../utils/create_id';
 import {MAX_IMAGE_BYTES} from '../../utils/limits';
 import {getImageInfo} from '../image_info';
+import {readJpegOrientation, rotateSize} from '../jpeg_orientation';
 
 const BASE64_URL_PREFIX = /^data:[^,]*;base64,/i;
 
@@ -18,14 +19,25 @@ export function decodeDataUrl(url) {
   }
 }
 
-/** The stated size is kept as far as the image's aspect ratio allows. */
-function getDisplaySize({width, height}, imageInfo) {
+const isLandscape = ({width, height}) => width > height;
+
+/** The stated size is kept as far as the upright image's aspect ratio allows. */
+function getDisplaySize(statedSize, storedSize, orientation) {
+  const uprightSize = rotateSize(storedSize, orientation);
+  // Word states the size of a photo before its rotation, and HTML after it.
+  const isStatedUnrotated =
+    statedSize.width &&
+    statedSize.height &&
+    isLandscape(statedSize) === isLandscape(storedSize);
+  const {width, height} = isStatedUnrotated
+    ? rotateSize(statedSize, orientation)
+    : statedSize;
   const scale = width
-    ? width / imageInfo.width
-    : (height ?? imageInfo.height) / imageInfo.height;
+    ? width / uprightSize.width
+    : (height ?? uprightSize.height) / uprightSize.height;
   return {
-    width: Math.max(Math.round(imageInfo.width * scale), 1),
-    height: Math.max(Math.round(imageInfo.height * scale), 1),
+    width: Math.max(Math.round(uprightSize.width * scale), 1),
+    height: Math.max(Math.round(uprightSize.height * scale), 1),
   };
 }
 
@@ -46,7 +58,7 @@ export class ImageCollector {
       return null;
     }
     const id = createId();
-    const size = getDisplaySize(image, imageInfo);
+    const size = getDisplaySize(image, imageInfo, readJpegOrientation(bytes));
     this.images.push({
       id,
       mime: imageInfo.mime,

@@ -15,7 +15,7 @@ export function serializeAttribute(name, value) {
     : ` ${name}="${String(value).replace(/[&<>"]/g, escape)}"`;
 }
 
-function serializeImage({src, width, height, alt}) {
+export function serializeImage({src, width, height, alt}) {
   const attributes = Object.entries({src, width, height, alt}).map(
     ([name, value]) => serializeAttribute(name, value),
   );

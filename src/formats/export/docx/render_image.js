@@ -1,6 +1,6 @@
 import escape from 'lodash/escape';
 import uniqueId from 'lodash/uniqueId';
-import {rotateSize} from '../jpeg_orientation';
+import {rotateSize} from '../../jpeg_orientation';
 import {fitImageToPage} from '../page_layout';
 import {convertToEmus} from './units';
 

@@ -10,6 +10,8 @@ import {getChildValue} from './xml_elements';
 
 const EMUS_PER_PIXEL = 9525;
 
+const convertToPixels = emus => Math.round(emus / EMUS_PER_PIXEL) || null;
+
 /** Returns functions that resolve the references of propertyTable to formats. */
 export function createFormatResolver({styles, numbering}, propertyTable) {
   const getStyle = createStyleResolver(styles.xml);
@@ -43,7 +45,8 @@ export function createFormatResolver({styles, numbering}, propertyTable) {
       const extent = propertyTable.findElement(reference, 'wp:extent');
       const names = propertyTable.findElement(reference, 'wp:docPr')?.attribs;
       return {
-        width: Math.round(extent?.attribs.cx / EMUS_PER_PIXEL) || null,
+        width: convertToPixels(extent?.attribs.cx),
+        height: convertToPixels(extent?.attribs.cy),
         alt: (names ? names.descr || names.title : reference) ?? null,
       };
     },

@@ -1,4 +1,5 @@
-import {createImageHtml, createLinkHtml, createRunHtml} from './inline_html';
+import {serializeImage} from '../../html/serialize_runs';
+import {createLinkHtml, createRunHtml} from './inline_html';
 import {ParagraphWriter} from './paragraph_writer';
 
 const TAGS_BY_TABLE_PART = {table: 'table', tableRow: 'tr', tableCell: 'td'};
@@ -100,10 +101,10 @@ export class HtmlWriter {
         );
       case 'image':
         this.images.push(element);
-        return createImageHtml(
-          this.images.length - 1,
-          this.formatResolver.getImageFormat(element.altText),
-        );
+        return serializeImage({
+          src: this.images.length - 1,
+          ...this.formatResolver.getImageFormat(element.altText),
+        });
       case 'noteReference':
         return this.writeNoteReference(element);
       default: {

@@ -1,5 +1,4 @@
 import escape from 'lodash/escape';
-import {serializeAttribute} from '../../html/serialize_runs';
 
 const TAGS_BY_TOGGLE = Object.entries({
   isBold: 'b',
@@ -53,10 +52,4 @@ export function createLinkHtml(contentHtml, href) {
   const fragment = href.match(FRAGMENT_SWITCH)?.[1];
   const fullUrl = fragment ? `${url}#${fragment}` : url;
   return `<a href="${escape(fullUrl)}">${contentHtml}</a>`;
-}
-
-export function createImageHtml(src, {width, alt}) {
-  const attributes =
-    serializeAttribute('width', width) + serializeAttribute('alt', alt);
-  return `<img src="${src}"${attributes}>`;
 }
