@@ -23,7 +23,7 @@ export function createTextIndex() {
   function addToken(token) {
     const textIds = [];
     textIdsByToken.set(token, textIds);
-    tokenTable.addValue(token, textIds);
+    tokenTable.addValue(token, token);
     return textIds;
   }
 
@@ -44,8 +44,11 @@ export function createTextIndex() {
 
   function flagTokenMatches(fragment) {
     const flags = new Uint8Array(texts.length);
-    for (const textIds of tokenTable.findValues(fragment)) {
-      textIds.forEach(textId => (flags[textId] = 1));
+    for (const token of tokenTable.findValues(fragment)) {
+      // An unspaced character is in two pairs, of which the one that it starts suffices.
+      if (fragment.length > 1 || token.startsWith(fragment)) {
+        textIdsByToken.get(token).forEach(textId => (flags[textId] = 1));
+      }
     }
     return flags;
   }
