@@ -10,10 +10,14 @@ import {useIsBodyConstrained} from './use_is_body_constrained';
 /** Above the keyboard, a phone in landscape has room for only a few lines. */
 const MIN_WINDOW_HEIGHT = 480;
 
-/** The counts of the selection, or else of the document, with children at the end. */
+/**
+ * Shows a pending insertion, or else the counts of the selection or the
+ * document, with children at the end.
+ */
 export const StatusLine = observer(function StatusLine({children}) {
   const {t} = useTranslation();
-  const {selectionCounts} = useStores().editorStore;
+  const {editorStore, mediaStore} = useStores();
+  const {selectionCounts} = editorStore;
   const {document} = useEditor();
   const {wordCount, characterCount} = selectionCounts ?? document.counts;
 
@@ -23,13 +27,20 @@ export const StatusLine = observer(function StatusLine({children}) {
     return null;
   }
 
+  const countsText = t(
+    selectionCounts ? 'editor.selectionCounts' : 'editor.counts',
+    {
+      words: t('common.counts.word', {count: wordCount}),
+      characters: t('common.counts.character', {count: characterCount}),
+    },
+  );
+
   return (
     <View style={[TEXT_COLUMN_STYLE, styles.line]}>
       <AppText variant="caption" color="secondaryText" style={styles.text}>
-        {t(selectionCounts ? 'editor.selectionCounts' : 'editor.counts', {
-          words: t('common.counts.word', {count: wordCount}),
-          characters: t('common.counts.character', {count: characterCount}),
-        })}
+        {mediaStore.hasPendingInsertion(document)
+          ? t('editor.insertion.status')
+          : countsText}
       </AppText>
       {children}
     </View>

@@ -1,26 +1,46 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getErrorMessage} from '../error_message';
-import {useServices} from '../store_context';
+import {useServices, useStores} from '../store_context';
 import {useEditor} from './editor_context';
 
+function getLeaveButtons(t) {
+  return [
+    {id: 'stay', label: t('editor.unsaved.stay'), style: 'cancel'},
+    {id: 'leave', label: t('editor.unsaved.leave'), style: 'destructive'},
+  ];
+}
+
 /**
- * Returns leaveDocument(leave), which saves and then calls leave. After a
- * failed save it asks first. A second call during the first is ignored.
+ * Returns leaveDocument(leave), which saves and then calls leave. It asks first
+ * during an insertion and after a failed save. A second call during the first
+ * is ignored.
  */
 export function useLeaveConfirmation() {
   const {t} = useTranslation();
   const {clipboard, dialog, toast} = useServices();
+  const {mediaStore} = useStores();
   const {document} = useEditor();
   const isLeavingRef = useRef(false);
 
-  async function confirmLeaving(saveError) {
+  async function confirmIfInserting() {
+    if (document.isRemoved || !mediaStore.hasPendingInsertion(document)) {
+      return true;
+    }
+    const choice = await dialog.showDialog({
+      title: t('editor.insertion.leaveTitle'),
+      message: t('editor.insertion.leaveMessage'),
+      buttons: getLeaveButtons(t),
+    });
+    return choice === 'leave';
+  }
+
+  async function confirmAfterFailedSave(saveError) {
     const choice = await dialog.showDialog({
       title: getErrorMessage(t, saveError),
       message: t('editor.unsaved.leaveMessage'),
       buttons: [
-        {id: 'stay', label: t('editor.unsaved.stay'), style: 'cancel'},
-        {id: 'leave', label: t('editor.unsaved.leave'), style: 'destructive'},
+        ...getLeaveButtons(t),
         {id: 'copy', label: t('editor.unsaved.copyAndLeave')},
       ],
     });
@@ -37,9 +57,9 @@ export function useLeaveConfirmation() {
     }
     isLeavingRef.current = true;
     try {
-      const canLeave = await document
-        .saveEdits()
-        .then(() => true, confirmLeaving);
+      const canLeave =
+        (await confirmIfInserting()) &&
+        (await document.saveEdits().then(() => true, confirmAfterFailedSave));
       if (canLeave) {
         await leave();
       }
