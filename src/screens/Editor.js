@@ -28,6 +28,9 @@ export const EditorScreen = observer(function EditorScreen({route}) {
   const {editorStore} = useStores();
   const document = useOpenDocument(route.params);
   const editorRef = useRef(null);
+  const [focusPosition, setFocusPosition] = useState(
+    route.params.focusPosition,
+  );
   const {isFocusMode, enterFocusMode, exitFocusMode} = useFocusMode();
   // null while the find bar is closed.
   const [initialQuery, setInitialQuery] = useState(
@@ -57,10 +60,13 @@ export const EditorScreen = observer(function EditorScreen({route}) {
       <EditorHeader onFind={openFindBar} onFocusMode={enterFocusMode} />
       <KeyboardLayout hasHeader={!isFocusMode}>
         <SaveErrorBanner />
-        {!isFocusMode && <TitleField />}
+        {!isFocusMode && (
+          <TitleField onSubmit={() => setFocusPosition('start')} />
+        )}
         <DocumentBody
           editorRef={editorRef}
-          initialFocusPosition={route.params.focusPosition}
+          focusPosition={focusPosition}
+          onFocusSent={() => setFocusPosition(null)}
         />
         {!isFocusMode && <AttachmentList />}
         <StatusLine>

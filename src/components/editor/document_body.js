@@ -1,6 +1,6 @@
 import FileAlertIcon from 'lucide-react-native/icons/file-exclamation-point';
 import {observer} from 'mobx-react';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {EditorCommand} from '../../editor/protocol';
@@ -21,17 +21,18 @@ const MIN_SPINNER_WORD_COUNT = 10000;
 /**
  * The body of the open document. One WebView serves every page of a book, so it
  * stays mounted, and is covered whenever it shows anything but the latest text.
+ * A focusPosition waits until the body has loaded; onFocusSent then clears it.
  */
 export const DocumentBody = observer(function DocumentBody({
   editorRef,
-  initialFocusPosition,
+  focusPosition,
+  onFocusSent,
 }) {
   const {t} = useTranslation();
   const {editorStore} = useStores();
   const {document, sendCommand} = useEditor();
   const styles = useStyles(createStyles);
   const [readyCount, setReadyCount] = useState(0);
-  const focusPositionRef = useRef(initialFocusPosition);
   const handleEvent = useEventHandler({
     onReady: () => setReadyCount(count => count + 1),
   });
@@ -59,12 +60,17 @@ export const DocumentBody = observer(function DocumentBody({
       blocks,
     });
     editorStore.resetViewState();
-    const position = focusPositionRef.current;
-    if (position || (document.isPage && blocks.length === 0)) {
-      sendCommand({type: EditorCommand.FOCUS, position});
-      focusPositionRef.current = undefined;
+    if (document.isPage && blocks.length === 0) {
+      sendCommand({type: EditorCommand.FOCUS});
     }
   }, [document, editorStore, loadCount, readyCount, sendCommand, status]);
+
+  useEffect(() => {
+    if (focusPosition && readyCount > 0 && status === 'ready') {
+      sendCommand({type: EditorCommand.FOCUS, position: focusPosition});
+      onFocusSent();
+    }
+  }, [focusPosition, onFocusSent, readyCount, sendCommand, status]);
 
   return (
     <View style={styles.fill}>

@@ -1,7 +1,6 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {EditorCommand} from '../../editor/protocol';
 import {MAX_TITLE_LENGTH} from '../../utils/limits';
 import {AppTextInput} from '../controls/app_text_input';
 import {useEditor} from './editor_context';
@@ -11,9 +10,9 @@ import {useIsBodyConstrained} from './use_is_body_constrained';
 /** In a shorter window, the keyboard leaves too few lines to spare one for the title. */
 const MIN_WINDOW_HEIGHT = 700;
 
-export const TitleField = observer(function TitleField() {
+export const TitleField = observer(function TitleField({onSubmit}) {
   const {t} = useTranslation();
-  const {document, sendCommand} = useEditor();
+  const {document} = useEditor();
   const isHidden = useIsBodyConstrained(MIN_WINDOW_HEIGHT);
 
   return (
@@ -28,9 +27,7 @@ export const TitleField = observer(function TitleField() {
       submitBehavior="submit"
       value={document.title}
       onChangeText={document.setTitle}
-      onSubmitEditing={() =>
-        sendCommand({type: EditorCommand.FOCUS, position: 'start'})
-      }
+      onSubmitEditing={onSubmit}
     />
   );
 });
