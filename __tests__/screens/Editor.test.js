@@ -270,4 +270,13 @@ describe('a page', () => {
       libraryStore.getPages(outline.Three.id)[1].id,
     );
   });
+
+  it('offers no new page after a blank one', async () => {
+    await renderPage('Dusk');
+
+    await pressButton('New page');
+
+    await waitForBlocks();
+    expect(screen.getByRole('button', {name: 'New page'})).toBeDisabled();
+  });
 });
