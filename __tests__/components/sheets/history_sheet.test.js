@@ -31,6 +31,17 @@ it('explains an empty history', async () => {
   expect(await screen.findByText('No earlier versions yet')).toBeOnTheScreen();
 });
 
+it('opens while the disk is too full to save an edit', async () => {
+  const {services} = await renderEditor();
+  services.writeFaults.setDiskFull(true);
+  await editBody('<p>new</p>');
+
+  await openHistory();
+  services.writeFaults.setDiskFull(false);
+
+  expect(await screen.findByText('No earlier versions yet')).toBeOnTheScreen();
+});
+
 it('previews a version read-only', async () => {
   await openHistoryAfterDeletion();
 

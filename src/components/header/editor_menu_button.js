@@ -29,6 +29,12 @@ export const EditorMenuButton = observer(function EditorMenuButton({
     }
   }
 
+  /** Earlier versions stay readable while saving fails. */
+  function showHistory() {
+    dismissKeyboard();
+    SheetManager.show('history', {payload: {documentId: document.id}});
+  }
+
   function getExportPayload() {
     const {chapter} = document;
     return chapter
@@ -65,7 +71,7 @@ export const EditorMenuButton = observer(function EditorMenuButton({
       label: t('editor.versionHistory'),
       symbolName: 'clock.arrow.circlepath',
       isDisabled: isUntouchedDraft,
-      onSelect: () => showSheet('history', () => ({documentId: document.id})),
+      onSelect: showHistory,
     },
     {
       label: t('common.export'),
