@@ -78,3 +78,15 @@ it('keeps a version with a reason in the middle of a burst', () => {
 it('reduces the limit once the library holds more than 50,000 versions', () => {
   expect([50000, 50001].map(getVersionLimit)).toEqual([30, 6]);
 });
+
+it('keeps a new version after the clock was set back', () => {
+  const versions = [
+    {createdAt: 0},
+    ...createSeries(29, {startTime: 30 * DAY_MS, intervalMs: DAY_MS}),
+  ];
+  const newVersion = {createdAt: MINUTE_MS};
+
+  expect(
+    selectVersionsToPrune([...versions, newVersion], VERSION_LIMIT, MINUTE_MS),
+  ).not.toContain(newVersion);
+});

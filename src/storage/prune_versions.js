@@ -31,13 +31,15 @@ function getRelativeInterval(sortedVersions, index) {
  * A third of the limit is reserved for the newest versions, and a third for the
  * newest that have a reason. The others are thinned so that intervals grow with
  * age, and the oldest stays, so a burst of edits cannot evict all older history.
+ * A version dated after now comes from a wrong clock and is not among the newest.
  */
-export function selectVersionsToPrune(versions, versionLimit) {
+export function selectVersionsToPrune(versions, versionLimit, now = Infinity) {
   const keptVersions = sortBy(versions, 'createdAt');
+  const pastVersions = keptVersions.filter(({createdAt}) => createdAt <= now);
   const reservedCount = Math.floor(versionLimit / 3);
   const reservedVersions = new Set([
-    ...keptVersions.slice(-reservedCount),
-    ...keptVersions.filter(version => version.reason).slice(-reservedCount),
+    ...pastVersions.slice(-reservedCount),
+    ...pastVersions.filter(version => version.reason).slice(-reservedCount),
   ]);
   while (keptVersions.length > versionLimit) {
     const candidateIndexes = range(1, keptVersions.length).filter(

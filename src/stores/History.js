@@ -69,6 +69,7 @@ export const HistoryStore = types
       for (const prunedVersion of selectVersionsToPrune(
         versions,
         versionLimit,
+        version.createdAt,
       )) {
         changes.remove('versions', prunedVersion);
       }
