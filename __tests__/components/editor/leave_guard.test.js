@@ -2,12 +2,19 @@ import {act, screen} from '@testing-library/react-native';
 import {EditorCommand} from '../../../src/editor/protocol';
 import {PNG_BYTES} from '../../support/editor_builders';
 import {
+  editBody,
   findCommand,
+  openNewNote,
   renderEditor,
+  waitForEditor,
   waitForEditorToClose,
 } from '../../support/editor_screen';
 import {holdCalls} from '../../support/hold_calls';
-import {pressButton, pressDialogButton} from '../../support/render_app';
+import {
+  pressButton,
+  pressDialogButton,
+  renderApp,
+} from '../../support/render_app';
 
 describe('an image that is still being stored', () => {
   async function startInsertion() {
@@ -39,5 +46,24 @@ describe('an image that is still being stored', () => {
 
     await waitForEditorToClose();
     expect(rootStore.editorStore.activeDocument).toBeNull();
+  });
+});
+
+it('reopens from the Library a new note that was left unsaved', async () => {
+  const rootStore = await renderApp();
+  const {writeFaults} = rootStore.services;
+  writeFaults.setDiskFull(true);
+  await openNewNote();
+  await editBody('<p>words</p>');
+  await pressButton('Back');
+  await pressDialogButton(rootStore, 'Leave');
+  await waitForEditorToClose();
+
+  await pressButton(/not saved yet/);
+  await waitForEditor();
+  writeFaults.setDiskFull(false);
+
+  expect(await findCommand(EditorCommand.LOAD_DOCUMENT)).toMatchObject({
+    blocks: ['<p>words</p>'],
   });
 });

@@ -11,6 +11,7 @@ import {useStores} from '../store_context';
 import {useFocusedValue} from '../use_focused_value';
 import {Breadcrumbs} from './breadcrumbs';
 import {CREATE_BUTTON_SIZE} from './create_button';
+import {UnsavedDocuments} from './unsaved_documents';
 import {useCurrentTime} from './use_current_time';
 
 const getRowType = record => record.kind ?? 'folder';
@@ -38,7 +39,12 @@ export const LibraryList = observer(function LibraryList() {
       keyExtractor={record => record.id}
       renderItem={renderRow}
       bottomPadding={CREATE_BUTTON_SIZE + 2 * SCREEN_PADDING}
-      ListHeaderComponent={<Breadcrumbs />}
+      ListHeaderComponent={
+        <>
+          <UnsavedDocuments />
+          <Breadcrumbs />
+        </>
+      }
       ListEmptyComponent={
         <EmptyState
           icon={isAllItems ? NotebookPenIcon : FolderOpenIcon}
