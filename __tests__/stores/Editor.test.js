@@ -75,6 +75,19 @@ describe('a new note', () => {
     ]);
   });
 
+  it('is not created by a retry after it was deleted on a full disk', async () => {
+    const {rootStore, document} = await openDraft();
+    rootStore.services.writeFaults.setDiskFull(true);
+    document.setTitle('Harbour');
+    await document.saveEdits().catch(noop);
+
+    await rootStore.editorStore.deleteDraft(document);
+    rootStore.services.writeFaults.setDiskFull(false);
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(rootStore.libraryStore.listRecords('items')).toEqual([]);
+  });
+
   it('is kept if it has only an attachment', async () => {
     const {rootStore, document} = await openDraft();
     rootStore.services.documentPicker.queueFiles([

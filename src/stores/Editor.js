@@ -105,6 +105,16 @@ export const EditorStore = types
         }
       }),
 
+      /** Drops a draft's edits, and its note if a retry has created it by now. */
+      async deleteDraft(document) {
+        document.markDeleted();
+        // Waits for a save that is already running.
+        await document.saveEdits();
+        if (document.isStored) {
+          await getRoot(self).trashStore.deleteNow('items', document.id);
+        }
+      },
+
       /** Rejects if an edit cannot be saved. */
       async savePendingEdits() {
         await Promise.all(self.documents.map(document => document.saveEdits()));

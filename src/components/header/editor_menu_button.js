@@ -5,6 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {SheetManager} from 'react-native-actions-sheet';
 import {useEditor} from '../editor/editor_context';
 import {useDismissKeyboard} from '../keyboard/use_dismiss_keyboard';
+import {getDisplayTitle} from '../record_display';
+import {useStores} from '../store_context';
+import {useConfirmation} from '../use_confirmation';
 import {useDeleteConfirmation} from '../use_delete_confirmation';
 import {MoreButton} from './more_button';
 
@@ -14,8 +17,10 @@ export const EditorMenuButton = observer(function EditorMenuButton({
 }) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {editorStore} = useStores();
   const {document} = useEditor();
   const dismissKeyboard = useDismissKeyboard();
+  const confirmAction = useConfirmation();
   const confirmDelete = useDeleteConfirmation();
   const isUntouchedDraft = !document.isStored && !document.hasUnsavedEdits;
   const isUnreadable = document.status === 'unreadable';
@@ -42,6 +47,18 @@ export const EditorMenuButton = observer(function EditorMenuButton({
       : {itemId: document.id};
   }
 
+  /** A draft that cannot be saved cannot go to Trash either. */
+  async function deleteUnsavedDraft() {
+    const isConfirmed = await confirmAction({
+      title: t('trash.deleteTitle', {title: getDisplayTitle(t, document)}),
+      message: t('trash.cannotUndo'),
+      confirmLabel: t('trash.deleteNow'),
+    });
+    if (isConfirmed) {
+      await editorStore.deleteDraft(document);
+    }
+  }
+
   /** LeaveGuard closes the screen once the record is deleted. */
   async function deleteDocument() {
     dismissKeyboard();
@@ -49,6 +66,8 @@ export const EditorMenuButton = observer(function EditorMenuButton({
     await document.saveEdits().catch(noop);
     if (document.isStored) {
       await confirmDelete(document.collectionName, document.id);
+    } else if (document.saveError) {
+      await deleteUnsavedDraft();
     } else {
       navigation.goBack();
     }

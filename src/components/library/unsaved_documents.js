@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import truncate from 'lodash/truncate';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
@@ -6,9 +7,10 @@ import {StyleSheet, View} from 'react-native';
 import {useStyles} from '../../theme/theme_context';
 import {CARD_RADIUS} from '../../theme/tokens';
 import {ListCell} from '../cells/list_cell';
-import {getDisplayTitle} from '../record_display';
 import {useStores} from '../store_context';
 import {useColumnStyle} from '../use_column_style';
+
+const LABEL_TRUNCATION = {length: 48, omission: '…'};
 
 /**
  * Reopens each document whose last save failed. A new note has no record until
@@ -28,7 +30,9 @@ export const UnsavedDocuments = observer(function UnsavedDocuments() {
         <ListCell
           isDestructive
           icon={TriangleAlertIcon}
-          label={getDisplayTitle(t, {title: title.trim()})}
+          label={
+            truncate(title.trim(), LABEL_TRUNCATION) || t('common.untitled')
+          }
           detail={t('editor.unsaved.notice')}
           style={styles.cell}
           onPress={() => navigation.navigate('Editor', {documentId: id})}

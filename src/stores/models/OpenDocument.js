@@ -166,12 +166,16 @@ export const OpenDocument = DocumentRecord.named('OpenDocument')
           return;
         }
         if (!record) {
-          resetEdits('deleted');
+          self.markDeleted();
         } else if (record.bodyId !== previousRecord?.bodyId) {
           self.loadContent();
         } else if (record.title !== previousRecord.title) {
           self.title = record.title;
         }
+      },
+
+      markDeleted() {
+        resetEdits('deleted');
       },
 
       setTitle(title) {
