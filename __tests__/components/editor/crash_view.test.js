@@ -50,7 +50,7 @@ it('keeps unsaved text across a retry', async () => {
   await crashAfterEdit({isDiskFull: true});
 
   await pressButton('Try again');
-  await openNoteFromLibrary('Draft');
+  await openNoteFromLibrary('Draft, Note');
 
   expect(getMountedEditor().blocks).toEqual(['<p>abc</p>']);
 });
