@@ -11,6 +11,7 @@ const INITIAL_VIEW_STATE = {
   toolbarState: {
     formats: [],
     alignment: 'left',
+    isChecked: null,
     canIndent: false,
     canOutdent: false,
     canUndo: false,

@@ -61,6 +61,20 @@ it('focuses the body before it toggles a format', async () => {
   ]);
 });
 
+it('checks the task at the selection without focusing the body', async () => {
+  await renderEditor();
+  await emitEditorEvent(EditorEvent.TOOLBAR_STATE_CHANGED, {
+    state: {formats: ['taskList'], isChecked: false},
+  });
+  const commandCount = getMountedEditor().commands.length;
+
+  await pressButton('Task done');
+
+  expect(getMountedEditor().commands.slice(commandCount)).toEqual([
+    {type: EditorCommand.TOGGLE_CHECKED},
+  ]);
+});
+
 it('resizes a selected image with a preset', async () => {
   await renderEditor();
   await selectImage();

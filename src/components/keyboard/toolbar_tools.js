@@ -10,6 +10,7 @@ import ListTodoIcon from 'lucide-react-native/icons/list-todo';
 import PaperclipIcon from 'lucide-react-native/icons/paperclip';
 import QuoteIcon from 'lucide-react-native/icons/quote';
 import RedoIcon from 'lucide-react-native/icons/redo-2';
+import SquareCheckIcon from 'lucide-react-native/icons/square-check-big';
 import CodeIcon from 'lucide-react-native/icons/square-code';
 import StrikethroughIcon from 'lucide-react-native/icons/strikethrough';
 import SubscriptIcon from 'lucide-react-native/icons/subscript';
@@ -51,6 +52,15 @@ function createStepTool(type, icon, stateFieldName) {
     isDisabled: state => !state[stateFieldName],
   };
 }
+
+/** A task's box is drawn with CSS, so a screen reader cannot activate it. */
+const CHECK_TASK_TOOL = {
+  name: 'checkTask',
+  icon: SquareCheckIcon,
+  command: {type: EditorCommand.TOGGLE_CHECKED},
+  isActive: state => state.isChecked === true,
+  isDisabled: state => state.isChecked === null,
+};
 
 /**
  * The toolbar's tools, most used first. Consecutive groups fill rows of six in
@@ -96,4 +106,5 @@ export const TOOL_GROUPS = [
     createFormatTool('subscript', SubscriptIcon),
     createFormatTool('superscript', SuperscriptIcon),
   ],
+  [CHECK_TASK_TOOL],
 ];
