@@ -2,9 +2,21 @@ import {getParagraphLength} from './split_body';
 
 const SECTION_LENGTH = 8192;
 
-function sharesBlock(paragraph, previous) {
-  return ['item', 'quote', 'codeBlock'].some(
-    container => paragraph[container] && previous[container],
+/** Returns null for a nested item, and for one that continues the preceding list. */
+function getTopLevelList({depth, list}) {
+  return depth === 1 ? list : null;
+}
+
+function sharesList(item, previousItem) {
+  const lists = [item, previousItem].map(getTopLevelList);
+  return lists.includes(null) || lists[0] === lists[1];
+}
+
+function sharesBlock({item, quote, codeBlock}, previous) {
+  return (
+    (quote && previous.quote) ||
+    (codeBlock && previous.codeBlock) ||
+    (item && previous.item && sharesList(item, previous.item))
   );
 }
 

@@ -3,7 +3,6 @@
  * block is {source}: its HTML as the WebView holds it. An edit replaces only the
  * blocks that it touches, so the others keep their normalized form and counts.
  */
-import chunk from 'lodash/chunk';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import {applyBlockSplice} from '../../editor/block_splice';
@@ -16,8 +15,8 @@ import {createTimeSlicer} from '../../utils/time_slice';
 /** What the WebView holds when the body is empty. */
 const EMPTY_PARAGRAPH = '<p><br /></p>';
 
-/** Blocks to process between two chances to yield to the interface. */
-const BATCH_SIZE = 20;
+/** Characters to normalize between two chances to yield to the interface. */
+const BATCH_LENGTH = 4096;
 
 /** This many blocks with text fill previewText, however short they are. */
 const PREVIEW_BLOCK_COUNT = 51;
@@ -35,12 +34,18 @@ function createCanonicalBlocks(canonicalHtml) {
   }));
 }
 
-/** Markup that is not a sequence of blocks can only be normalized as a whole. */
 function splitIntoBatches(html) {
   const sources = splitBlocks(html);
-  return sources.join('') === html
-    ? chunk(sources, BATCH_SIZE).map(batch => batch.join(''))
-    : [html];
+  // Markup that is not a sequence of blocks can only be normalized as a whole.
+  if (sources.join('') !== html) {
+    return [html];
+  }
+  const batches = [''];
+  for (const source of sources) {
+    const isFull = batches.at(-1).length >= BATCH_LENGTH;
+    batches.push(isFull ? source : batches.pop() + source);
+  }
+  return batches;
 }
 
 /** Returns the blocks of a stored body, yielding to the interface as it works. */
@@ -58,8 +63,8 @@ export async function parseBlocks(storedHtml) {
 
 /** Does the slow part of serializeBlocks in advance, yielding to the interface. */
 export async function prepareBlocks(blocks, yieldIfDue = createTimeSlicer()) {
-  for (const batch of chunk(blocks, BATCH_SIZE)) {
-    batch.forEach(normalizeBlock);
+  for (const block of blocks) {
+    normalizeBlock(block);
     await yieldIfDue();
   }
 }
