@@ -19,6 +19,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which doubles the time on two.
+  maxWorkers: '100%',
   testTimeout: 60000,
   projects: [
     {
