@@ -19,7 +19,14 @@ export function PreviewWebView({
   useImperativeHandle(
     ref,
     () => ({
-      postMessage: data => frameRef.current.contentWindow.postMessage(data),
+      // Like Android, it targets the document. Chromium runs the listeners of a
+      // window target in registration order, so pell's would come first.
+      postMessage: data =>
+        setTimeout(() =>
+          frameRef.current?.contentDocument.dispatchEvent(
+            new MessageEvent('message', {data}),
+          ),
+        ),
     }),
     [],
   );

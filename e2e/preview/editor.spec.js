@@ -102,3 +102,11 @@ test('saves the text once a full disk has space again', async ({page}) => {
   await reopenNote(page);
   await expect(getBody(page)).toHaveText('Milk');
 });
+
+test('undoes typing from the toolbar', async ({page}) => {
+  await page.keyboard.type('a');
+
+  await getButton(page, 'Undo').click();
+
+  await expect(getBody(page)).toHaveText('');
+});
