@@ -56,7 +56,10 @@ export const EditorCommand = Object.freeze({
   INDENT: 'indent',
   OUTDENT: 'outdent',
 
-  /** `{html}`: replaces the selection with canonical HTML. Answers PASTED. */
+  /**
+   * `{html, pasteId?}`: replaces the selection with canonical HTML. It answers
+   * PASTED, whose `pasteId` stands for the selection at the time of the paste.
+   */
   INSERT_HTML: 'insertHtml',
 
   /** Answered by LINK_READ. */
@@ -134,10 +137,10 @@ export const EditorEvent = Object.freeze({
   FOCUS_CHANGED: 'focusChanged',
 
   /**
-   * `{html, text, images: [{mime, sizeBytes, dataBase64}]}`: untrusted content
-   * that was pasted or dropped and is not yet inserted. `html` and `text` may
-   * be ''. `dataBase64` is null above MAX_IMAGE_BYTES. HTML copied from this
-   * editor identifies its images by `media:ID`. Answer with INSERT_HTML.
+   * `{pasteId, html, text, images: [{mime, sizeBytes, dataBase64}]}`: untrusted
+   * content that was pasted or dropped and is not yet inserted. `html` and
+   * `text` may be ''. `dataBase64` is null above MAX_IMAGE_BYTES. HTML copied
+   * from this editor identifies its images by `media:ID`. Answer with INSERT_HTML.
    */
   PASTED: 'pasted',
 

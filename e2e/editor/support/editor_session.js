@@ -35,6 +35,7 @@ function createAppearance({colorScheme = 'light', ...overrides}) {
 
 /** Plays the app's part of the protocol against the editor in a Driver's page. */
 export class EditorSession {
+  answersPastes = true;
   blocks = [];
   events = [];
 
@@ -65,11 +66,20 @@ export class EditorSession {
         this.blocks = applyBlockSplice(this.blocks, event.splice);
       }
     }
-    const paste = events.find(({type}) => type === EditorEvent.PASTED);
-    if (paste) {
+    if (this.answersPastes) {
+      await this.answerPastes(events);
+    }
+  }
+
+  /** Sends INSERT_HTML for each PASTED among events, as the app does. */
+  async answerPastes(events) {
+    for (const {pasteId, html} of events.filter(
+      ({type}) => type === EditorEvent.PASTED,
+    )) {
       await this.sendCommands({
         type: EditorCommand.INSERT_HTML,
-        html: normalizeHtml(paste.html),
+        pasteId,
+        html: normalizeHtml(html),
       });
     }
   }

@@ -21,13 +21,12 @@ export function useEventHandler({onReady}) {
       document,
       event,
     );
-    if (html !== '') {
-      sendCommand({
-        type: EditorCommand.INSERT_HTML,
-        documentId: document.id,
-        html,
-      });
-    }
+    sendCommand({
+      type: EditorCommand.INSERT_HTML,
+      documentId: document.id,
+      pasteId: event.pasteId,
+      html,
+    });
     if (omittedImageCount > 0) {
       toast.showToast(t('editor.image.omitted', {count: omittedImageCount}));
     }

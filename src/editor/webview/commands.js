@@ -23,8 +23,8 @@ import {
 } from './model/images';
 import {readLink, removeLink, setLink} from './model/links';
 import {indentItems, outdentItems} from './model/list_depth';
-import {replaceSelection} from './model/replace_selection';
 import {createSelection, selectAll} from './model/selection';
+import {insertHtml} from './pending_pastes';
 import {reportGeometry} from './report_state';
 import {
   findQuery,
@@ -40,7 +40,6 @@ import {
 import {state} from './state';
 import {setAppearance, setFont} from './view/appearance';
 import {setImageData} from './view/images';
-import {parseBody} from './view/parse_body';
 
 function focusBody({position}) {
   prepareForEdit();
@@ -50,12 +49,6 @@ function focusBody({position}) {
   }
   focusContent();
   revealSelection();
-}
-
-function insertHtml({html}) {
-  if (html !== '') {
-    editText(body => replaceSelection(body, parseBody(html)));
-  }
 }
 
 function insertScaledImage({mediaId, width, height}) {

@@ -10,6 +10,7 @@ import {normalizeListDepths} from '../model/list_depth';
 import {createParagraph, PLAIN_FORMAT} from '../model/paragraphs';
 import {deleteSelection} from '../model/replace_selection';
 import {createSelection, isCaret, sliceSelection} from '../model/selection';
+import {registerPaste} from '../pending_pastes';
 import {state} from '../state';
 import {getPosition} from '../view/dom_selection';
 import {content} from '../view/elements';
@@ -29,6 +30,8 @@ async function readImageFile(file) {
 
 /** Hands a paste to the app, which sanitizes it and sends INSERT_HTML. */
 export async function postPaste(dataTransfer) {
+  readBrowserChanges();
+  const pasteId = registerPaste();
   const {documentId} = state;
   const html = dataTransfer.getData('text/html');
   // A link copied from an iOS share sheet has no plain text.
@@ -38,7 +41,7 @@ export async function postPaste(dataTransfer) {
     file.type.startsWith('image/'),
   );
   const images = await Promise.all(files.map(readImageFile));
-  postEvent(EditorEvent.PASTED, {documentId, html, text, images});
+  postEvent(EditorEvent.PASTED, {documentId, pasteId, html, text, images});
 }
 
 /** Text from within one paragraph is copied without its list, quote or alignment. */

@@ -45,6 +45,15 @@ export function getEndPosition(paragraphs, index = paragraphs.length - 1) {
   return {index, offset: getRunsLength(paragraphs[index].runs)};
 }
 
+/** Returns the nearest position that exists in paragraphs. */
+export function clampPosition(paragraphs, position) {
+  const end = getEndPosition(
+    paragraphs,
+    Math.min(position.index, paragraphs.length - 1),
+  );
+  return comparePositions(position, end) > 0 ? end : position;
+}
+
 export function selectAll(paragraphs) {
   return createSelection({index: 0, offset: 0}, getEndPosition(paragraphs));
 }
