@@ -7,7 +7,7 @@ export function getButton(scope, name) {
   return scope.getByRole('button', {name, exact: true});
 }
 
-export function selectMenuItem(page, name) {
+function selectMenuItem(page, name) {
   return page.getByRole('menuitem', {name, exact: true}).click();
 }
 

@@ -1,7 +1,8 @@
 const assert = require('node:assert/strict');
 const fs = require('node:fs');
 const {name: appName} = require('../../app.json');
-const libraryStrings = require('../../src/locales/de/library.json');
+const libraryStrings =
+  require('../../src/locales/translations/de.json').library;
 const {buildBundle} = require('./build_bundle');
 const {getProjectPath, runProgram} = require('./project');
 const {runBundle} = require('./run_bundle');
@@ -20,7 +21,7 @@ const DEVELOPMENT_MODULES = [
 /** Modules that must load on first use and not at startup. */
 const DEFERRED_MODULES = [
   /^src\/formats\/(backup|export|import)\//,
-  /^src\/locales\/(?!(en|de)\/)[^/]+\//,
+  /^src\/locales\/translations\/(?!en|de)/,
   /node_modules\/(docx|fflate|jszip|mammoth|markdown-it|mdast-util-[^/]+|valibot)\//,
   /node_modules\/moment\/locale\/(?!de\.js)/,
 ];

@@ -1,24 +1,25 @@
 import {createInstance} from 'i18next';
 import {DEFAULT_LANGUAGE} from '../utils/languages';
-import english from './en';
 import {formatNumber} from './format_number';
+import english from './translations/en.json';
 
-/** English is the fallback, so it is always loaded. The others load when selected. */
+/** Each loads a language's text and date formats. English, the fallback, is always loaded. */
 const TRANSLATION_LOADERS = {
-  ar: () => import('./ar'),
-  de: () => import('./de'),
-  es: () => import('./es'),
-  fr: () => import('./fr'),
-  pt: () => import('./pt'),
-  ru: () => import('./ru'),
-  zh: () => import('./zh'),
+  ar: () => [import('./translations/ar.json'), import('moment/locale/ar-ly')],
+  de: () => [import('./translations/de.json'), import('moment/locale/de')],
+  es: () => [import('./translations/es.json'), import('moment/locale/es')],
+  fr: () => [import('./translations/fr.json'), import('moment/locale/fr')],
+  pt: () => [import('./translations/pt.json'), import('moment/locale/pt-br')],
+  ru: () => [import('./translations/ru.json'), import('moment/locale/ru')],
+  zh: () => [import('./translations/zh.json'), import('moment/locale/zh-cn')],
 };
 
 const lazyBackend = {
   type: 'backend',
   init() {},
   async read(language, _namespace) {
-    return (await TRANSLATION_LOADERS[language]()).default;
+    const [translation] = await Promise.all(TRANSLATION_LOADERS[language]());
+    return translation.default;
   },
 };
 

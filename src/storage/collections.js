@@ -6,7 +6,7 @@ import {indexById} from '../utils/record_index';
  * array of records. A change copies and stores only the shards that it touches.
  */
 
-export const SHARD_COUNT = 64;
+const SHARD_COUNT = 64;
 
 export const COLLECTION_NAMES = [
   'folders',

@@ -9,7 +9,7 @@ const STARTUP_COLLECTION_NAMES = COLLECTION_NAMES.filter(
   name => name !== 'versions',
 );
 
-export const EMPTY_LIBRARY = {
+const EMPTY_LIBRARY = {
   ...Object.fromEntries(COLLECTION_NAMES.map(name => [name, EMPTY_COLLECTION])),
   settings: {},
   fonts: [],

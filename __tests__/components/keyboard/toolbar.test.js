@@ -97,6 +97,7 @@ describe('links', () => {
 
     await typeText('URL', ' MAILTO:a@example.com ');
     await pressButton('Save');
+    await waitForSheetToClose();
 
     expect(await findCommand(EditorCommand.SET_LINK)).toMatchObject({
       text: 'site',
@@ -119,6 +120,7 @@ describe('links', () => {
     await pressButton('Edit link');
     await typeText('Text', 'home page');
     await pressButton('Save');
+    await waitForSheetToClose();
 
     expect(await findCommand(EditorCommand.SET_LINK)).toMatchObject({
       text: 'home page',
@@ -142,6 +144,7 @@ describe('links', () => {
     await openLinkSheet(EditorEvent.LINK_TAPPED, 'https://example.com');
 
     await pressButton('Remove link');
+    await waitForSheetToClose();
 
     expect(await findCommand(EditorCommand.REMOVE_LINK)).toMatchObject({
       documentId: getMountedEditor().documentId,

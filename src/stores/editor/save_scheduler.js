@@ -1,8 +1,8 @@
 import debounce from 'lodash/debounce';
 
-export const SAVE_DELAY_MS = 800;
-export const MAX_SAVE_DELAY_MS = 3000;
-export const RETRY_DELAY_MS = 5000;
+const SAVE_DELAY_MS = 800;
+const MAX_SAVE_DELAY_MS = 3000;
+const RETRY_DELAY_MS = 5000;
 
 /** Decides when to call save, which must not reject. */
 export function createSaveScheduler(save) {

@@ -1,6 +1,6 @@
 import {putSiblings, touchBook} from '../library/book_changes';
 
-export function isOutlineEntry({collectionName}) {
+function isOutlineEntry({collectionName}) {
   return collectionName === 'chapters' || collectionName === 'pages';
 }
 

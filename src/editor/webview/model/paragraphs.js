@@ -26,7 +26,7 @@ import {mergeRuns} from './runs';
  * @property {Selection} selection The selection after the edit.
  */
 
-export const LIST_KINDS = ['bulletList', 'numberedList', 'taskList'];
+const LIST_KINDS = ['bulletList', 'numberedList', 'taskList'];
 
 export const PLAIN_FORMAT = Object.freeze({
   kind: 'text',
