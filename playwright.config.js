@@ -12,6 +12,8 @@ module.exports = defineConfig({
   expect: {timeout: 15000},
   use: {
     baseURL,
+    // Compressing the bundle for each page load only costs time on localhost.
+    extraHTTPHeaders: {'Accept-Encoding': 'identity'},
     launchOptions: getChromiumLaunchOptions(),
     locale: 'en-US',
     viewport: {width: 390, height: 844},

@@ -2,14 +2,13 @@ import {hasCorpus, readCorpusBook} from '../../__tests__/support/corpus';
 import {getBody, openNewNote, reopenNote} from '../support/editor_screen';
 import {expect, test} from '../support/test';
 
-/** Runs in the browser. Returns the visible words of element, and the italic ones. */
-function readWords(element) {
-  const splitWords = text => text.split(/\s+/).filter(Boolean);
-  const italicElements = [...element.querySelectorAll('i, em')];
-  return {
-    words: splitWords(element.innerText),
-    italicWords: italicElements.flatMap(({innerText}) => splitWords(innerText)),
-  };
+/** Runs in the browser. innerText would omit the sections that are off screen. */
+function readWords(root) {
+  const listWords = selector =>
+    [...root.querySelectorAll(selector)].flatMap(
+      ({textContent}) => textContent.match(/\S+/g) ?? [],
+    );
+  return {words: listWords('h2, p'), italicWords: listWords('i, em')};
 }
 
 test('keeps a pasted chapter word for word, with its italics', async ({

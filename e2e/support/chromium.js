@@ -14,6 +14,21 @@ const MACOS_PATHS = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+const DISABLED_FEATURES = [
+  // Each starts a renderer per window, which doubles the time of a short test.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's, which disables these too.
+  'AimEnabled',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SkipListAccountsWithoutGaiaCookies',
+];
+
 function findChromium() {
   const directories = process.env.PATH.split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap(name =>
@@ -36,6 +51,7 @@ function getChromiumLaunchOptions() {
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--disable-sync',
       '--no-first-run',
     ],
