@@ -1,6 +1,7 @@
 import {screen, within} from '@testing-library/react-native';
 import {createTestStore} from '../support/create_test_store';
 import {
+  openSidebarLink,
   pressButton,
   pressControl,
   renderApp,
@@ -34,8 +35,7 @@ it('acceptance check 2: Subfolder', async () => {
   await waitForSheet();
   await pressControl('radio', 'B');
   await waitForSheetToClose();
-  await pressButton('Open sidebar');
-  await pressButton('B', getSidebar());
+  await openSidebarLink('B');
 
   expect(describeTree(rootStore)).toEqual([
     ['A', 0],

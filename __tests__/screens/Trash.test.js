@@ -1,14 +1,18 @@
 import {screen} from '@testing-library/react-native';
 import {createTestStore} from '../support/create_test_store';
 import {addNotes} from '../support/library_builders';
-import {pressButton, pressDialogButton, renderApp} from '../support/render_app';
+import {
+  openSidebarLink,
+  pressButton,
+  pressDialogButton,
+  renderApp,
+} from '../support/render_app';
 
 async function renderTrashWithNote() {
   const {libraryStore, services} = await createTestStore();
   await addNotes(libraryStore, [{title: 'Idea', deletedAt: Date.now()}]);
   const rootStore = await renderApp({services});
-  await pressButton('Open sidebar');
-  await pressButton('Trash');
+  await openSidebarLink('Trash');
   return rootStore;
 }
 

@@ -2,13 +2,17 @@ import {act, screen} from '@testing-library/react-native';
 import {when} from 'mobx';
 import {Platform} from 'react-native';
 import {queueBackupFile} from './backup_actions';
-import {pressButton, pressDialogButton, renderApp} from './render_app';
+import {
+  openSidebarLink,
+  pressButton,
+  pressDialogButton,
+  renderApp,
+} from './render_app';
 
 /** Launches the app on services and navigates to the Backup screen. */
 export async function openBackupScreen(services) {
   const rootStore = await renderApp({services});
-  await pressButton('Open sidebar');
-  await pressButton('Backup');
+  await openSidebarLink('Backup');
   return rootStore;
 }
 

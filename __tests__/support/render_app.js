@@ -5,6 +5,7 @@ import {
   render,
   screen,
   waitFor,
+  within,
 } from '@testing-library/react-native';
 import {BackHandler, Dimensions} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -106,6 +107,15 @@ export async function selectRowAction(rowName, actionName, queries = screen) {
   }
   await fireAndSettle(element, 'longPress');
   await pressControl('menuitem', actionName);
+}
+
+/** Presses a link of the phone's sidebar and waits until the sidebar has closed. */
+export async function openSidebarLink(name) {
+  await pressButton('Open sidebar');
+  await pressButton(name, within(screen.getByTestId('sidebar')));
+  await waitFor(() =>
+    expect(screen.queryAllByTestId('sidebar').length).toBe(0),
+  );
 }
 
 export async function pressDialogButton({services}, label) {

@@ -1,6 +1,6 @@
 import {screen, within} from '@testing-library/react-native';
 import {createTestStore} from './create_test_store';
-import {pressButton, renderApp} from './render_app';
+import {openSidebarLink, pressButton, renderApp} from './render_app';
 
 /** Returns the services of a device on which family is downloaded and selected. */
 export async function createServicesWithFont(family) {
@@ -12,8 +12,7 @@ export async function createServicesWithFont(family) {
 
 export async function openSettings(services) {
   const rootStore = await renderApp({services});
-  await pressButton('Open sidebar');
-  await pressButton('Settings');
+  await openSidebarLink('Settings');
   return rootStore;
 }
 

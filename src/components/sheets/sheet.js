@@ -18,6 +18,9 @@ import {useKeyboardVisible} from '../keyboard/use_keyboard_visible';
 const MAX_SHEET_WIDTH = 560;
 const MIN_TOP_MARGIN = 20;
 
+/** The library's default spring bounces for more than a second. */
+const OPEN_SPRING = {tension: 120, friction: 13, overshootClamping: true};
+
 /**
  * Returns closeSheet(result) for the enclosing sheet. SheetManager.show resolves
  * to result if that is truthy, and to undefined otherwise.
@@ -71,6 +74,7 @@ export function Sheet({
       defaultOverlayOpacity={SCRIM_OPACITY}
       drawUnderStatusBar={false}
       elevation={0}
+      openAnimationConfig={OPEN_SPRING}
       overlayColor={colors.scrim}
       safeAreaInsets={insets}
       testIDs={{backdrop: 'sheet-backdrop'}}
