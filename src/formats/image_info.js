@@ -1,13 +1,12 @@
 import {imageDimensionsFromData} from 'image-dimensions';
-
-/** The formats that both platforms' WebViews display. */
-const SUPPORTED_TYPES = ['png', 'jpeg', 'gif', 'webp'];
+import {IMAGE_EXTENSIONS_BY_MIME} from '../utils/image_extensions';
 
 /** Returns {mime, width, height}, or null unless bytes is a supported image. */
 export function getImageInfo(bytes) {
   const {type, width, height} = imageDimensionsFromData(bytes) ?? {};
-  if (!SUPPORTED_TYPES.includes(type) || !width || !height) {
+  const mime = `image/${type}`;
+  if (!IMAGE_EXTENSIONS_BY_MIME[mime] || !width || !height) {
     return null;
   }
-  return {mime: `image/${type}`, width, height};
+  return {mime, width, height};
 }

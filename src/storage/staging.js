@@ -1,19 +1,9 @@
 import {summarizeBody} from '../formats/html/summarize_body';
+import {assertBodySize} from '../utils/assert_body_size';
 import {getUtf8ByteLength} from '../utils/bytes';
 import {createId} from '../utils/create_id';
-import {BodyTooLargeError} from '../utils/errors';
-import {MAX_BODY_BYTES} from '../utils/limits';
 import {writeBodies} from './bodies';
 import {createMediaPath, resolvePath} from './media_files';
-
-function assertBodySize(html) {
-  const byteLength = getUtf8ByteLength(html);
-  if (byteLength > MAX_BODY_BYTES) {
-    throw new BodyTooLargeError(
-      `byteLength ${byteLength} exceeds ${MAX_BODY_BYTES}`,
-    );
-  }
-}
 
 /**
  * Writes resources under fresh ids, ahead of the commit that references them.
@@ -21,7 +11,7 @@ function assertBodySize(html) {
  */
 export function createStaging({keyValueStore, fileSystem}, onStage) {
   async function stageBodies(htmlList) {
-    htmlList.forEach(assertBodySize);
+    htmlList.map(getUtf8ByteLength).forEach(assertBodySize);
     const bodies = htmlList.map(html => ({
       bodyId: html ? createId() : null,
       html,

@@ -11,3 +11,4 @@ export const MAX_FOLDER_NAME_LENGTH = 80;
 export const MAX_FOLDER_DEPTH = 8;
 
 export const TRASH_RETENTION_DAYS = 30;
+export const MAX_LIST_DEPTH = 9;

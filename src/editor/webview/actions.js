@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import {changeMarks} from '../../formats/html/runs';
 import {
   applyEdit,
   applyHistoryEdit,
@@ -13,7 +14,6 @@ import {
   getToggleChanges,
   TAGS_BY_FORMAT,
 } from './model/inline_formats';
-import {changeMarks} from './model/runs';
 import {isCaret} from './model/selection';
 import {state} from './state';
 

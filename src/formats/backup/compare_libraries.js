@@ -1,5 +1,5 @@
+import {forEachBody} from '../../storage/body_batches';
 import {groupByField, indexById} from '../../utils/record_index';
-import {forEachBody} from './body_batches';
 import {listDocuments} from './record_tree';
 
 /** Returns, document by document, the records whose bodies may be equal. */

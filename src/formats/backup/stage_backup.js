@@ -1,11 +1,10 @@
 import omit from 'lodash/omit';
-import {MAX_TITLE_LENGTH} from '../../utils/limits';
+import {MAX_BATCH_COUNT, MAX_BATCH_LENGTH} from '../../storage/body_batches';
+import {getPartTitle} from '../../utils/part_title';
 import {indexById} from '../../utils/record_index';
-import {truncateText} from '../../utils/truncate_text';
 import {listImages, replaceMediaIds} from '../html/body_images';
 import {extractDataImages} from '../html/data_images';
 import {splitBody} from '../html/split_body';
-import {MAX_BATCH_COUNT, MAX_BATCH_LENGTH} from './body_batches';
 import {deriveId} from './derive_id';
 import {readBackup} from './read_backup';
 import {createEmptyLibrary, getOwner} from './record_tree';
@@ -14,9 +13,7 @@ import {createEmptyLibrary, getOwner} from './record_tree';
 function createContinuation(record, partNumber) {
   const continuation = {...record, id: deriveId('part', record.id, partNumber)};
   if ('title' in record) {
-    const suffix = ` (${partNumber})`;
-    const title = truncateText(record.title, MAX_TITLE_LENGTH - suffix.length);
-    continuation.title = (title + suffix).trimStart();
+    continuation.title = getPartTitle(record.title, partNumber);
   }
   return continuation;
 }

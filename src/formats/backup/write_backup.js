@@ -1,4 +1,5 @@
 import omit from 'lodash/omit';
+import {forEachBody} from '../../storage/body_batches';
 import {BACKUP_FORMAT, BACKUP_VERSION} from './backup_format';
 import {getBackupFieldNames} from './backup_schema';
 import {
@@ -6,7 +7,6 @@ import {
   estimateRecordBytes,
   listMediaInScope,
 } from './backup_scope';
-import {forEachBody} from './body_batches';
 import {assertBackupSize, assertFreeSpace} from './size_checks';
 import {createTextFileWriter} from './text_file_writer';
 

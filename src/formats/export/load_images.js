@@ -1,13 +1,7 @@
 import {decodeBase64} from '../../utils/bytes';
+import {IMAGE_EXTENSIONS_BY_MIME} from '../../utils/image_extensions';
 import {getImageInfo} from '../image_info';
 import {readJpegOrientation, rotateSize} from '../jpeg_orientation';
-
-const EXTENSIONS_BY_MIME = {
-  'image/gif': 'gif',
-  'image/jpeg': 'jpg',
-  'image/png': 'png',
-  'image/webp': 'webp',
-};
 
 /** Enough for any header except that of a JPEG with a thumbnail or a colour profile. */
 const INITIAL_HEADER_BYTES = 3 * 1024;
@@ -52,7 +46,7 @@ export async function loadImages(mediaRecords, storage) {
   for (const media of mediaRecords) {
     const image = await loadImage(media, storage);
     if (image) {
-      const extension = EXTENSIONS_BY_MIME[image.mime];
+      const extension = IMAGE_EXTENSIONS_BY_MIME[image.mime];
       const entryName = `image-${imagesById.size + 1}.${extension}`;
       imagesById.set(media.id, {...image, entryName});
     }

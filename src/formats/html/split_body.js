@@ -3,15 +3,12 @@ import {getUtf8ByteLength} from '../../utils/bytes';
 import {BodyTooLargeError} from '../../utils/errors';
 import {MAX_BODY_BYTES} from '../../utils/limits';
 import {parseParagraphs} from './parser/paragraph_parser';
+import {getIndexedText, getRunsLength, sliceRuns} from './runs';
 import {serializeParagraphs} from './serialize_paragraphs';
 
-const IMAGE_PLACEHOLDER = '\ufffc';
 const LOW_SURROGATE = /[\udc00-\udfff]/;
 
-const getRunText = run => run.text ?? IMAGE_PLACEHOLDER;
-
-export const getParagraphLength = ({runs}) =>
-  1 + sumBy(runs, run => getRunText(run).length);
+export const getParagraphLength = ({runs}) => 1 + getRunsLength(runs);
 
 function halveParagraphs(paragraphs) {
   let remainingLength = sumBy(paragraphs, getParagraphLength) / 2;
@@ -37,24 +34,8 @@ function findCut(text) {
   return {endIndex: index, startIndex: index};
 }
 
-function sliceRuns(runs, startIndex, endIndex) {
-  let runEndIndex = 0;
-  return runs.flatMap(run => {
-    const runStartIndex = runEndIndex;
-    runEndIndex += getRunText(run).length;
-    if (runEndIndex <= startIndex || runStartIndex >= endIndex) {
-      return [];
-    }
-    const text = run.text?.slice(
-      Math.max(startIndex - runStartIndex, 0),
-      endIndex - runStartIndex,
-    );
-    return [{...run, text}];
-  });
-}
-
 function halveParagraph(paragraph) {
-  const text = paragraph.runs.map(getRunText).join('');
+  const text = getIndexedText(paragraph.runs);
   const {endIndex, startIndex} = findCut(text);
   if (endIndex === 0 || endIndex === text.length) {
     throw new BodyTooLargeError('one href or alt attribute exceeds maxBytes');

@@ -10,6 +10,7 @@ import {normalizeHtml} from '../../formats/html/normalize_html';
 import {splitBlocks} from '../../formats/html/split_blocks';
 import {summarizeBody} from '../../formats/html/summarize_body';
 import {memoizeWeakly} from '../../utils/memoize_weakly';
+import {splitByLength} from '../../utils/split_by_length';
 import {createTimeSlicer} from '../../utils/time_slice';
 
 /** What the WebView holds when the body is empty. */
@@ -40,12 +41,8 @@ function splitIntoBatches(html) {
   if (sources.join('') !== html) {
     return [html];
   }
-  const batches = [''];
-  for (const source of sources) {
-    const isFull = batches.at(-1).length >= BATCH_LENGTH;
-    batches.push(isFull ? source : batches.pop() + source);
-  }
-  return batches;
+  const batches = splitByLength(sources, source => source.length, BATCH_LENGTH);
+  return batches.map(batch => batch.join(''));
 }
 
 /** Returns the blocks of a stored body, yielding to the interface as it works. */

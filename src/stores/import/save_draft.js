@@ -1,7 +1,6 @@
 import {serializeInSections} from '../../formats/import/serialize_in_sections';
-import {MAX_TITLE_LENGTH} from '../../utils/limits';
+import {getPartTitle} from '../../utils/part_title';
 import {indexById} from '../../utils/record_index';
-import {truncateText} from '../../utils/truncate_text';
 import {
   createBookRecord,
   createChapterRecord,
@@ -9,11 +8,6 @@ import {
   createPageRecord,
 } from '../library/create_records';
 import {stageDataImage} from '../media/stage_media';
-
-function getPartTitle(title, partIndex) {
-  const suffix = partIndex === 0 ? '' : ` (${partIndex + 1})`;
-  return truncateText(title, MAX_TITLE_LENGTH - suffix.length) + suffix;
-}
 
 /** Returns the fields of each body that paragraphs fill. */
 async function stageBodies(staging, paragraphs, reportProgress) {
@@ -34,7 +28,7 @@ async function stageNotes(
   const bodyFieldsList = await stageBodies(staging, paragraphs, reportProgress);
   const items = bodyFieldsList.map((bodyFields, partIndex) =>
     createNoteRecord({
-      title: getPartTitle(title, partIndex),
+      title: getPartTitle(title, partIndex + 1),
       folderId,
       ...bodyFields,
     }),

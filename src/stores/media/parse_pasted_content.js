@@ -1,17 +1,8 @@
 import escape from 'lodash/escape';
 import {extractDataImages} from '../../formats/html/data_images';
 import {convertTextToHtml} from '../../formats/html/text_to_html';
+import {assertBodySize} from '../../utils/assert_body_size';
 import {getUtf8ByteLength} from '../../utils/bytes';
-import {BodyTooLargeError} from '../../utils/errors';
-import {MAX_BODY_BYTES} from '../../utils/limits';
-
-function assertBodySize(byteLength) {
-  if (byteLength > MAX_BODY_BYTES) {
-    throw new BodyTooLargeError(
-      `pasted byteLength ${byteLength} exceeds ${MAX_BODY_BYTES}`,
-    );
-  }
-}
 
 /** An image without data was too large, and counts as omitted. */
 function convertImagesToHtml(images) {

@@ -6,15 +6,9 @@ import {assertFileSize} from '../../utils/assert_file_size';
 import {decodeBase64} from '../../utils/bytes';
 import {createId} from '../../utils/create_id';
 import {AppError, FileUnreadableError} from '../../utils/errors';
+import {IMAGE_EXTENSIONS_BY_MIME} from '../../utils/image_extensions';
 import {MAX_ATTACHMENT_BYTES, MAX_IMAGE_BYTES} from '../../utils/limits';
 
-/** The formats that both WebViews display, with their file extensions. */
-const EXTENSIONS_BY_MIME = {
-  'image/gif': 'gif',
-  'image/jpeg': 'jpg',
-  'image/png': 'png',
-  'image/webp': 'webp',
-};
 const SIGNATURE_LENGTH = 48;
 
 export class UnsupportedImageError extends AppError {
@@ -52,7 +46,7 @@ export async function stagePickedImage({fileSystem}, staging, pickedImage) {
   );
   const signature = await fileSystem.readBase64Range(path, 0, SIGNATURE_LENGTH);
   const mimes = filetypemime(decodeBase64(signature));
-  const mime = mimes.find(candidate => candidate in EXTENSIONS_BY_MIME);
+  const mime = mimes.find(candidate => candidate in IMAGE_EXTENSIONS_BY_MIME);
   if (!mime || !(width > 0 && height > 0)) {
     throw new UnsupportedImageError(`[${mimes}] of ${width}x${height} pixels`);
   }
@@ -84,7 +78,7 @@ export async function stageDataImage({fileSystem}, staging, image) {
   const {id, mime, sizeBytes, width, height} = image;
   const {localPath, path} = await staging.reserveMediaFile();
   await fileSystem.writeBase64(path, image.dataBase64);
-  const fileName = `image.${EXTENSIONS_BY_MIME[mime]}`;
+  const fileName = `image.${IMAGE_EXTENSIONS_BY_MIME[mime]}`;
   return {
     id,
     kind: 'image',

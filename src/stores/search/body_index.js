@@ -1,11 +1,9 @@
 import {getPlainText} from '../../formats/html/plain_text';
+import {forEachBody} from '../../storage/body_batches';
 import {indexById} from '../../utils/record_index';
 import {foldText} from '../../utils/text_search';
 import {createTimeSlicer} from '../../utils/time_slice';
 import {createTextIndex} from './text_index';
-
-const MAX_BATCH_RECORD_COUNT = 200;
-const MAX_BATCH_CHARACTER_COUNT = 500000;
 
 const EMPTY_BODY = {
   bodyId: null,
@@ -14,23 +12,6 @@ const EMPTY_BODY = {
   foldedText: '',
   isUnreadable: false,
 };
-
-function splitIntoBatches(records) {
-  const batches = [];
-  let characterCount = Infinity;
-  for (const record of records) {
-    characterCount += record.characterCount;
-    if (
-      characterCount > MAX_BATCH_CHARACTER_COUNT ||
-      batches.at(-1).length === MAX_BATCH_RECORD_COUNT
-    ) {
-      batches.push([]);
-      characterCount = record.characterCount;
-    }
-    batches.at(-1).push(record);
-  }
-  return batches;
-}
 
 /**
  * The plain and the folded text of notes and pages, in memory. An edited record
@@ -54,21 +35,6 @@ export function createBodyIndex(readBodies) {
   function needsReading(record) {
     const body = getBody(record);
     return body.isUnreadable || body.bodyId !== record.bodyId;
-  }
-
-  /** Returns the HTML of each record, or null for each body that is unreadable. */
-  async function readBatch(records) {
-    try {
-      return await readBodies(records.map(record => record.bodyId));
-    } catch {
-      if (records.length === 1) {
-        return [null];
-      }
-      const batches = await Promise.all(
-        records.map(record => readBatch([record])),
-      );
-      return batches.flat();
-    }
   }
 
   function removeBody(recordId) {
@@ -102,7 +68,7 @@ export function createBodyIndex(readBodies) {
 
   /**
    * Makes the index hold exactly the bodies of records, reading only those that
-   * changed. It calls onProgress(fraction) before each batch.
+   * changed. It calls onProgress(fraction) as it reads.
    */
   async function updateBodies(records, onProgress) {
     const yieldIfDue = createTimeSlicer();
@@ -110,16 +76,15 @@ export function createBodyIndex(readBodies) {
     const staleDocuments = documents.filter(needsReading);
     let indexedCount = 0;
     retainBodies(documents);
-
-    for (const batch of splitIntoBatches(staleDocuments)) {
-      onProgress(indexedCount / staleDocuments.length);
-      const htmlList = await readBatch(batch);
-      for (const [index, record] of batch.entries()) {
-        await yieldIfDue();
-        putBody(record, htmlList[index]);
-      }
-      indexedCount += batch.length;
+    if (staleDocuments.length > 0) {
+      onProgress(0);
     }
+
+    await forEachBody(readBodies, staleDocuments, async (record, html) => {
+      onProgress(++indexedCount / staleDocuments.length);
+      await yieldIfDue();
+      putBody(record, html);
+    });
   }
 
   return {

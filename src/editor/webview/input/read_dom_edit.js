@@ -1,11 +1,11 @@
 import isEqual from 'lodash/isEqual';
+import {getRunsLength} from '../../../formats/html/runs';
 import {repairListDepths} from '../model/list_depth';
 import {
   continueFormat,
   createParagraph,
   PLAIN_FORMAT,
 } from '../model/paragraphs';
-import {getRunsLength} from '../model/runs';
 import {createCaret, getEndPosition} from '../model/selection';
 import {findChangedRange} from '../model/splice';
 import {setDirections} from '../view/decorate_views';

@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import {getParagraphText, NO_MARKS} from '../../../formats/html/paragraph';
+import {getRunsLength} from '../../../formats/html/runs';
 import {continueFormat, createParagraph} from './paragraphs';
-import {getRunsLength} from './runs';
 
 /** Returns one paragraph per line if paragraph is code, and otherwise [paragraph]. */
 export function splitCodeLines(paragraph) {

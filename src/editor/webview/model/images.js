@@ -1,11 +1,11 @@
 import {NO_MARKS} from '../../../formats/html/paragraph';
+import {getRunAt} from '../../../formats/html/runs';
 import {createParagraph, PLAIN_FORMAT} from './paragraphs';
 import {
   deleteSelection,
   insertRuns,
   replaceSelection,
 } from './replace_selection';
-import {getRunAt} from './runs';
 import {spansParagraphs} from './selection';
 
 const MEDIA_SCHEME = 'media:';

@@ -1,6 +1,6 @@
 import {NO_MARKS} from '../../../formats/html/paragraph';
+import {changeMarks, getRunAt, sliceRuns} from '../../../formats/html/runs';
 import {createParagraph} from './paragraphs';
-import {changeMarks, getRunAt, sliceRuns} from './runs';
 import {
   getSelectedOffsets,
   getSelectedParagraphs,

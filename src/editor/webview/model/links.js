@@ -1,8 +1,8 @@
 import {getParagraphText} from '../../../formats/html/paragraph';
+import {getRunLength} from '../../../formats/html/runs';
 import {parseLinkUrl} from '../../../utils/link_url';
 import {changeSelectionMarks, getSelectionMarks} from './inline_formats';
 import {insertRuns} from './replace_selection';
-import {getRunLength} from './runs';
 import {
   createSelection,
   isCaret,

@@ -1,7 +1,6 @@
+import {MAX_LIST_DEPTH} from '../../../utils/limits';
 import {changeKind, setFormat} from './paragraphs';
 import {getSelectedParagraphs, overwriteParagraphs} from './selection';
-
-const MAX_LIST_DEPTH = 9;
 
 /** An item is at most one level deeper than the item above it. */
 function getMaxDepth({format}, previous) {

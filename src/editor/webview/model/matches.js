@@ -1,6 +1,7 @@
+import {getIndexedText, getRunAt, sliceRuns} from '../../../formats/html/runs';
+import {groupByField} from '../../../utils/record_index';
 import {findMatchRanges} from '../../../utils/text_search';
 import {createParagraph} from './paragraphs';
-import {getIndexedText, getRunAt, sliceRuns} from './runs';
 import {createCaret, overwriteParagraphs} from './selection';
 
 /**
@@ -18,18 +19,6 @@ export function createMatchFinder(query) {
         .get(runs)
         .map(({start, end}) => ({index, start, end}));
     });
-}
-
-/** Returns a Map from paragraph index to that paragraph's matches. */
-export function groupMatches(matches) {
-  const matchesByIndex = new Map();
-  for (const match of matches) {
-    if (!matchesByIndex.has(match.index)) {
-      matchesByIndex.set(match.index, []);
-    }
-    matchesByIndex.get(match.index).push(match);
-  }
-  return matchesByIndex;
 }
 
 function replaceInParagraph({format, runs}, matches, replacement) {
@@ -56,7 +45,7 @@ export function replaceMatches({paragraphs}, matches, replacement) {
     index,
     matches[matches.length - 1].index + 1,
   );
-  groupMatches(matches).forEach((group, paragraphIndex) => {
+  groupByField(matches, 'index').forEach((group, paragraphIndex) => {
     replaced[paragraphIndex - index] = replaceInParagraph(
       paragraphs[paragraphIndex],
       group,

@@ -1,5 +1,5 @@
 import {hasImage, NO_MARKS} from '../../../formats/html/paragraph';
-import {mergeRuns} from './runs';
+import {mergeRuns} from '../../../formats/html/runs';
 
 /**
  * The editor holds a body as a flat, non-empty array of immutable paragraphs.

@@ -1,3 +1,4 @@
+import {getRunsLength, sliceRuns} from '../../../formats/html/runs';
 import {getSelectionMarks} from './inline_formats';
 import {
   continueFormat,
@@ -5,7 +6,6 @@ import {
   isPlainFormat,
   PLAIN_FORMAT,
 } from './paragraphs';
-import {getRunsLength, sliceRuns} from './runs';
 import {
   createCaret,
   isSameSelection,

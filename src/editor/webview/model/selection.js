@@ -1,4 +1,4 @@
-import {getRunsLength, sliceRuns} from './runs';
+import {getRunsLength, sliceRuns} from '../../../formats/html/runs';
 
 /**
  * @typedef {{index: number, offset: number}} Position In paragraph `index`.

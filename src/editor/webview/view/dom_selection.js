@@ -1,4 +1,4 @@
-import {getRunsLength} from '../model/runs';
+import {getRunsLength} from '../../../formats/html/runs';
 import {createSelection} from '../model/selection';
 import {content} from './elements';
 import {findView, getViews} from './paragraph_views';

@@ -1,4 +1,4 @@
-import {groupMatches} from '../model/matches';
+import {groupByField} from '../../../utils/record_index';
 import {selectOffsets} from '../model/selection';
 import {createDomRange} from './dom_selection';
 import {content, scroller} from './elements';
@@ -15,12 +15,14 @@ function isNearViewport(element) {
 
 function listNearbyMatches(matches) {
   const sections = Array.from(content.children).filter(isNearViewport);
-  return Array.from(groupMatches(matches)).flatMap(([index, group]) => {
-    const {element} = getViews()[index];
-    return sections.includes(element.parentNode) && isNearViewport(element)
-      ? group
-      : [];
-  });
+  return Array.from(groupByField(matches, 'index')).flatMap(
+    ([index, group]) => {
+      const {element} = getViews()[index];
+      return sections.includes(element.parentNode) && isNearViewport(element)
+        ? group
+        : [];
+    },
+  );
 }
 
 export function drawHighlights(matches, currentMatch) {

@@ -1,7 +1,12 @@
 import {NO_MARKS} from '../../../formats/html/paragraph';
+import {
+  changeMarks,
+  getRunsLength,
+  mergeRuns,
+  sliceRuns,
+} from '../../../formats/html/runs';
 import {parseLinkUrl} from '../../../utils/link_url';
 import {getMediaId} from '../model/images';
-import {changeMarks, getRunsLength, mergeRuns, sliceRuns} from '../model/runs';
 
 const MARKS_BY_TAG = {
   b: 'b',

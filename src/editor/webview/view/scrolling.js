@@ -1,4 +1,4 @@
-import {getRunsLength} from '../model/runs';
+import {getRunsLength} from '../../../formats/html/runs';
 import {createCaret, selectOffsets} from '../model/selection';
 import {createDomRange} from './dom_selection';
 import {scroller} from './elements';

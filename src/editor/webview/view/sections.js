@@ -1,3 +1,4 @@
+import {splitByLength} from '../../../utils/split_by_length';
 import {scroller} from './elements';
 
 /**
@@ -13,17 +14,9 @@ const PARAGRAPH_BREAK_LENGTH = 40;
 let laidOutSections = [];
 
 function groupElements(elements) {
-  const groups = [];
-  let groupLength = Infinity;
-  for (const element of elements) {
-    if (groupLength >= SECTION_LENGTH) {
-      groups.push([]);
-      groupLength = 0;
-    }
-    groups[groups.length - 1].push(element);
-    groupLength += element.textContent.length + PARAGRAPH_BREAK_LENGTH;
-  }
-  return groups;
+  const getLength = element =>
+    element.textContent.length + PARAGRAPH_BREAK_LENGTH;
+  return splitByLength(elements, getLength, SECTION_LENGTH);
 }
 
 function wrapGroups(groups) {

@@ -1,5 +1,4 @@
-/** The number of list levels that DOCX supports. */
-const MAX_LIST_DEPTH = 9;
+import {MAX_LIST_DEPTH} from '../../../utils/limits';
 
 const LIST_TAGS = ['ul', 'ol', 'menu', 'dir'];
 const WORD_LIST_STYLE = /^(l\d+) level(\d+)/;

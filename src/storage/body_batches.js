@@ -1,24 +1,12 @@
-import {UnreadableDataError} from '../../utils/errors';
+import {UnreadableDataError} from '../utils/errors';
+import {splitByLength} from '../utils/split_by_length';
 
 /** Bounds of the bodies that are held in memory together. */
 export const MAX_BATCH_COUNT = 200;
 export const MAX_BATCH_LENGTH = 500000;
 
-function splitIntoBatches(records) {
-  const batches = [];
-  let batchLength = Infinity;
-  for (const record of records) {
-    if (
-      batchLength >= MAX_BATCH_LENGTH ||
-      batches.at(-1).length === MAX_BATCH_COUNT
-    ) {
-      batches.push([]);
-      batchLength = 0;
-    }
-    batches.at(-1).push(record);
-    batchLength += record.characterCount ?? 0;
-  }
-  return batches;
+function getBatchedLength({characterCount = 0}) {
+  return Math.max(characterCount, MAX_BATCH_LENGTH / MAX_BATCH_COUNT);
 }
 
 async function readAvailableBodies(readBodies, bodyIds) {
@@ -41,7 +29,8 @@ async function readAvailableBodies(readBodies, bodyIds) {
 
 /** Awaits onBody(record, html) for each record; html is null if it is unreadable. */
 export async function forEachBody(readBodies, records, onBody) {
-  for (const batch of splitIntoBatches(records)) {
+  const batches = splitByLength(records, getBatchedLength, MAX_BATCH_LENGTH);
+  for (const batch of batches) {
     const bodyIds = batch.map(record => record.bodyId ?? null);
     const bodies = await readAvailableBodies(readBodies, bodyIds);
     for (const [index, record] of batch.entries()) {

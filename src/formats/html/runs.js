@@ -1,8 +1,8 @@
 import isEqual from 'lodash/isEqual';
 
 /**
- * Runs are the inline content of a paragraph; formats/html/paragraph.js defines
- * them. An offset counts UTF-16 code units, and an image counts as one.
+ * Runs are the inline content of a paragraph; paragraph.js defines them.
+ * An offset counts UTF-16 code units, and an image counts as one.
  */
 
 const IMAGE_CHARACTER = '\ufffc';
