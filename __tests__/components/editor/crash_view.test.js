@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import noop from 'lodash/noop';
+import {clearTimers} from 'mobx-react';
 import {getMountedEditor} from '../../../dev/fakeRichEditor';
 import {readStoredBody} from '../../support/editor_builders';
 import {
@@ -28,6 +29,9 @@ afterEach(async () => {
   editor.services.writeFaults.setDiskFull(false);
   await act(() => editor.document.saveEdits());
 });
+
+// An aborted render leaves a cleanup timer that would keep Jest's worker alive.
+afterAll(() => clearTimers());
 
 it('saves the pending edits', async () => {
   await crashAfterEdit({isDiskFull: false});
