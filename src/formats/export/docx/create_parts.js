@@ -7,11 +7,10 @@ import {
   Paragraph,
   TextRun,
 } from 'docx';
-import {unzipSync} from 'fflate';
-import {decodeBase64} from '../../../utils/bytes';
+import mapValues from 'lodash/mapValues';
+import {decodeBase64, encodeUtf8} from '../../../utils/bytes';
 import {isRightToLeftText} from '../text_direction';
 import {createStyles} from './create_styles';
-import {NUMBERING_PART} from './numbering';
 import {convertToTwips} from './units';
 
 /** The font option of each face, in the order in which docx numbers the font parts. */
@@ -72,7 +71,7 @@ function createSection({manuscript, pageLayout}) {
  * `parts`, the bytes of each part by name, and `fontTails`, the base64 data that
  * completes each font part.
  */
-export async function createParts(context) {
+export function createParts(context) {
   const {font} = context.typography;
   const faces = splitFaces(font);
   const fontHeads = Object.fromEntries(
@@ -88,10 +87,13 @@ export async function createParts(context) {
     fonts: faces.length > 0 ? [{name: font.family, ...fontHeads}] : [],
     sections: [createSection(context)],
   });
-  const overrides = [{path: NUMBERING_PART, data: ''}];
-  const zipBuffer = await Packer.toArrayBuffer(document, false, overrides);
+  // The public methods always compress, which takes longer than building the
+  // parts. The version of docx is pinned because compiler is not public API.
+  const parts = Object.fromEntries(Packer.compiler.compile(document));
   return {
-    parts: unzipSync(new Uint8Array(zipBuffer)),
+    parts: mapValues(parts, data =>
+      typeof data === 'string' ? encodeUtf8(data) : data,
+    ),
     fontTails: new Map(faces.map(face => [face.partName, face.tailBase64])),
   };
 }

@@ -38,7 +38,7 @@ async function writeDocumentPart(entry, emptyDocumentXml, body, context) {
  * the manuscript is streamed into that file's parts.
  */
 export async function writeDocx(output, context) {
-  const {parts, fontTails} = await createParts(context);
+  const {parts, fontTails} = createParts(context);
   const {
     [CONTENT_TYPES_PART]: contentTypesBytes,
     [DOCUMENT_PART]: documentBytes,
