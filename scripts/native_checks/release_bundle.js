@@ -13,6 +13,9 @@ const HERMESC_PATHS = {
   win32: 'win64-bin/hermesc.exe',
 };
 
+/** Linux has hermesc only for x86-64. */
+const NEEDS_EMULATOR = process.platform === 'linux' && process.arch !== 'x64';
+
 const DEVELOPMENT_MODULES = [
   /^(dev|__tests__|e2e|bench|scripts)\//,
   /node_modules\/(react-dom|react-native-web|idb-keyval)\//,
@@ -43,14 +46,12 @@ function compileBundle(bundlePath) {
     'node_modules/hermes-compiler/hermesc',
     HERMESC_PATHS[process.platform],
   );
-  runProgram(compilerPath, [
-    '-O',
-    '-w',
-    '-emit-binary',
-    '-out',
-    bytecodePath,
-    bundlePath,
-  ]);
+  const args = ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath];
+  if (NEEDS_EMULATOR) {
+    runProgram('qemu-x86_64', [compilerPath, ...args]);
+  } else {
+    runProgram(compilerPath, args);
+  }
   return bytecodePath;
 }
 
