@@ -38,7 +38,11 @@ export function mergeVersions(
     const versions = versionsByOwner.get(record.id) ?? [];
     if (!versions.some(version => hasSameBody(version, record))) {
       const {ownerType} = getOwner(record);
-      const prunedVersions = selectVersionsToPrune(versions, versionLimit - 1);
+      const prunedVersions = selectVersionsToPrune(
+        versions,
+        versionLimit - 1,
+        now,
+      );
       versionsByOwner.set(record.id, [
         ...difference(versions, prunedVersions),
         createVersion({ownerType, record, createdAt: now, reason: 'merge'}),
