@@ -22,11 +22,20 @@
  * @property {boolean} isOrdered
  * @property {?boolean} isChecked null unless the item is a task.
  */
+import {getTextDirection} from '../../utils/text_direction';
 
 export const NO_MARKS = Object.freeze({});
 
 export function getParagraphText(paragraph) {
   return paragraph.runs.map(run => run.text ?? '').join('');
+}
+
+/** Returns null for 'left' unless the text of paragraph is right-to-left. */
+export function getCanonicalAlignment(paragraph, alignment) {
+  const isDefault =
+    alignment === 'left' &&
+    getTextDirection(getParagraphText(paragraph)) !== 'rtl';
+  return isDefault ? null : alignment;
 }
 
 export function hasImage(paragraph) {

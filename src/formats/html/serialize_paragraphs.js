@@ -1,22 +1,16 @@
 import escape from 'lodash/escape';
-import {getTextDirection} from '../../utils/text_direction';
 import {groupAdjacent} from './group_adjacent';
-import {getParagraphText, NO_MARKS} from './paragraph';
+import {getCanonicalAlignment, getParagraphText, NO_MARKS} from './paragraph';
 import {sanitizeBody} from './sanitize_body';
 import {serializeAttribute, serializeRuns} from './serialize_runs';
 
 const LINE_BREAK_RUN = {marks: NO_MARKS, text: '\n'};
 
-/** Left is the default of every paragraph that is not right-to-left. */
 function serializeAlignment(paragraph) {
-  const {alignment} = paragraph;
-  const isDefault =
-    !alignment ||
-    (alignment === 'left' &&
-      getTextDirection(getParagraphText(paragraph)) !== 'rtl');
-  return isDefault
-    ? ''
-    : serializeAttribute('style', `text-align:${alignment}`);
+  const alignment = getCanonicalAlignment(paragraph, paragraph.alignment);
+  return alignment
+    ? serializeAttribute('style', `text-align:${alignment}`)
+    : '';
 }
 
 function serializeParagraph(paragraph) {

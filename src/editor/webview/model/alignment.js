@@ -1,4 +1,7 @@
-import {getParagraphText} from '../../../formats/html/paragraph';
+import {
+  getCanonicalAlignment,
+  getParagraphText,
+} from '../../../formats/html/paragraph';
 import {getTextDirection} from '../../../utils/text_direction';
 import {setFormat} from './paragraphs';
 import {getSelectedParagraphs, overwriteParagraphs} from './selection';
@@ -12,12 +15,8 @@ export function getDirection(paragraph) {
     : getTextDirection(getParagraphText(paragraph));
 }
 
-/** Canonical HTML holds 'left' only on a right-to-left paragraph. */
 export function getStoredAlignment(paragraph) {
-  const {alignment} = paragraph.format;
-  return alignment === 'left' && getDirection(paragraph) !== 'rtl'
-    ? null
-    : alignment;
+  return getCanonicalAlignment(paragraph, paragraph.format.alignment);
 }
 
 export function toggleAlignment(body, alignment) {
